@@ -1,0 +1,27 @@
+from typing import Annotated
+
+from fastapi import Depends
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from readback.accounts.models import User, UserSession
+from readback.accounts.sessions import authenticate_token
+from readback.dependencies import SessionDep, SettingsDep
+from readback.errors import UnauthorizedError
+
+BearerDep = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
+
+
+def get_user_session(credentials: BearerDep, session: SessionDep, settings: SettingsDep) -> UserSession:
+    if credentials is None:
+        raise UnauthorizedError("The Authorization header has no bearer token.")
+    return authenticate_token(session, credentials.credentials, settings.session_secret)
+
+
+UserSessionDep = Annotated[UserSession, Depends(get_user_session)]
+
+
+async def get_current_user(user_session: UserSessionDep) -> User:
+    return user_session.user
+
+
+CurrentUserDep = Annotated[User, Depends(get_current_user)]

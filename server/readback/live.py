@@ -1,0 +1,17 @@
+"""Change notices. PostgreSQL delivers them at commit to every API process; they carry no data."""
+
+import uuid
+
+from sqlalchemy import func, select
+from sqlalchemy.orm import Session
+
+NOTES_CHANNEL = "notes"
+LIBRARY_CHANNEL = "library"
+
+
+def notify_notes_changed(session: Session, user_id: uuid.UUID) -> None:
+    session.execute(select(func.pg_notify(NOTES_CHANNEL, str(user_id))))
+
+
+def notify_library_changed(session: Session) -> None:
+    session.execute(select(func.pg_notify(LIBRARY_CHANNEL, "")))

@@ -1,0 +1,24 @@
+"""Alembic's entry point, for the `alembic` command and for `migrate_database`."""
+
+from typing import Literal
+
+from alembic import context
+from alembic.autogenerate.api import AutogenContext
+
+from readback.database import ModelList, create_database_engine
+from readback.models import Base
+from readback.settings import Settings
+
+
+def render_item(item_type: str, item: object, autogen_context: AutogenContext) -> str | Literal[False]:
+    """Write `ModelList` as JSONB, so that a migration never imports application code."""
+    if isinstance(item, ModelList):
+        autogen_context.imports.add("from sqlalchemy.dialects import postgresql")
+        return "postgresql.JSONB()"
+    return False
+
+
+engine = context.config.attributes.get("engine") or create_database_engine(Settings().database_url)
+with engine.begin() as connection:
+    context.configure(connection=connection, target_metadata=Base.metadata, render_item=render_item)
+    context.run_migrations()
