@@ -180,9 +180,42 @@ def upgrade() -> None:
             "user_id", "revision_id", "page", name=op.f("uq_bookmarks_user_id_revision_id_page")
         ),
     )
+    op.create_table(
+        "notes",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("document_id", sa.Uuid(), nullable=False),
+        sa.Column("revision_id", sa.Uuid(), nullable=False),
+        sa.Column("section_id", sa.Uuid(), nullable=True),
+        sa.Column("page", sa.Integer(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("history", sa.ARRAY(sa.DateTime(timezone=True)), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["document_id"], ["documents.id"], name=op.f("fk_notes_document_id")),
+        sa.ForeignKeyConstraint(["revision_id"], ["revisions.id"], name=op.f("fk_notes_revision_id")),
+        sa.ForeignKeyConstraint(["section_id"], ["sections.id"], name=op.f("fk_notes_section_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notes_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_notes")),
+        sa.UniqueConstraint("user_id", "updated_at", name=op.f("uq_notes_user_id_updated_at")),
+    )
+    op.create_index(
+        op.f("ix_notes_deleted_at"),
+        "notes",
+        ["deleted_at"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NOT NULL AND text <> ''"),
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(
+        op.f("ix_notes_deleted_at"),
+        table_name="notes",
+        postgresql_where=sa.text("deleted_at IS NOT NULL AND text <> ''"),
+    )
+    op.drop_table("notes")
     op.drop_table("bookmarks")
     op.drop_index(op.f("ix_sections_ref"), table_name="sections")
     op.drop_table("sections")
