@@ -22,7 +22,7 @@ from dev.samples.content import (
 from dev.samples.figures import FIGURES
 
 # A rule starts on a new page unless this height is free. That spreads a short Part over more than 12 pages.
-MIN_FREE_HEIGHT_FOR_RULE = 0.8 * styles.TEXT_HEIGHT
+MIN_FREE_HEIGHT_FOR_RULE = 0.75 * styles.TEXT_HEIGHT
 MIN_COLUMN_WEIGHT = 9
 MAX_COLUMN_WEIGHT = 30
 REF_PATTERN = re.compile(r"\b(?:ORO\.[A-Z]+|FCL|SERA|(?:145|66)\.[AB])\.\d+(?:\.A\b)?")

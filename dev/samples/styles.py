@@ -60,7 +60,8 @@ SECTION_HEADING = ParagraphStyle(
     fontSize=16,
     leading=19.6,
     textColor=white,
-    borderPadding=(0, 2, 0, 1),
+    borderPadding=1,
+    spaceAfter=1,
     spaceBefore=12,
     keepWithNext=True,
 )
