@@ -17,6 +17,7 @@ class Settings(EnvironmentSettings):
 
     database_url: str = "postgresql://localhost/readback"
     storage_dir: Path = Path("storage")
+    redis_url: str = "redis://localhost:6379/0"
 
 
 class ApiSettings(Settings):
@@ -24,6 +25,7 @@ class ApiSettings(Settings):
 
     port: int = 8000
     session_secret: SecretStr = Field(min_length=MIN_SECRET_LENGTH)
+    operator_token: SecretStr | None = Field(None, min_length=MIN_SECRET_LENGTH)
     portal_dir: Path | None = None
     cors_origins: list[str] = []
     has_ip_limits: bool = True

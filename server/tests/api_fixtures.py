@@ -12,22 +12,15 @@ from tests.factories import create_user
 
 
 @pytest.fixture
-def adapters(settings, session_factory):
-    from dev.adapters import create_dev_adapters
+def app(settings, session_factory):
+    from dev.server import create_dev_app
 
-    return create_dev_adapters(settings, session_factory)
-
-
-@pytest.fixture
-def app(settings, adapters):
-    from readback.app import create_app
-
-    return create_app(settings, adapters)
+    return create_dev_app(settings, session_factory)
 
 
 @pytest.fixture
 def anonymous_client(app):
-    with TestClient(app) as client:
+    with TestClient(app, client=("127.0.0.1", 50000)) as client:
         yield client
 
 

@@ -40,7 +40,11 @@ def create_revision(session, document, label="Feb 2025", published_at=date(2025,
         id=uuid.uuid4(),
         document=document,
         edition=Edition(
-            title="Easy Access Rules for Tests", label=label, published_at=published_at, sha256=digest, md5=digest
+            title="Easy Access Rules for Tests",
+            label=label,
+            published_at=published_at,
+            sha256=digest,
+            md5=digest,
         ),
         label=label,
         published_at=published_at,

@@ -26,14 +26,16 @@ router = APIRouter(tags=["accounts"])
 
 
 def identify_client(request: Request, settings: ApiSettings, email: str) -> codes.SignInClient:
-    return codes.SignInClient(email, request.client.host if settings.has_ip_limits and request.client else None)
+    return codes.SignInClient(
+        email, request.client.host if settings.has_ip_limits and request.client else None
+    )
 
 
 @router.post("/auth/code", responses=describe_errors(TooManyAttemptsError, MailUnavailableError))
 async def send_code(body: CodeRequest, request: Request, settings: SettingsDep) -> CodeSent:
     # The route opens its own transactions, so that it holds no connection while it waits for SMTP.
     session_factory: SessionFactory = request.app.state.session_factory
-    mailer: Mailer = request.app.state.adapters.mailer
+    mailer: Mailer = request.app.state.mailer
     client = identify_client(request, settings, body.email)
     issued_code = await run_transaction(session_factory, codes.issue_code, client)
     try:
@@ -45,7 +47,9 @@ async def send_code(body: CodeRequest, request: Request, settings: SettingsDep) 
 
 
 @router.post("/auth/verify", responses=describe_errors(codes.InvalidCodeError, TooManyAttemptsError))
-def verify_code(body: VerifyRequest, request: Request, session: SessionDep, settings: SettingsDep) -> SignedIn:
+def verify_code(
+    body: VerifyRequest, request: Request, session: SessionDep, settings: SettingsDep
+) -> SignedIn:
     if not codes.consume_code(session, identify_client(request, settings, body.email), body.code):
         # The wrong attempt must count although the request fails.
         session.commit()

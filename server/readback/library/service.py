@@ -64,12 +64,15 @@ def validate_position(revision: Revision, document_id: uuid.UUID, page: int) -> 
 def find_section_at_page(
     session: Session, revision: Revision, page: int, preferred_id: uuid.UUID | None = None
 ) -> Section | None:
-    """Return the section `preferred_id` when it reaches `page`, otherwise the last one begun by that page."""
-    begun_sections = select(Section).where(Section.revision_id == revision.id, Section.page <= page)
-    last_first = begun_sections.order_by(Section.position.desc())
-    if preferred_id is not None:
-        section_from_earlier_page = session.scalar(last_first.where(Section.page < page).limit(1))
-        preferred = session.scalar(begun_sections.where(Section.id == preferred_id))
-        if preferred is not None and (preferred.page == page or preferred is section_from_earlier_page):
-            return preferred
-    return session.scalar(last_first.limit(1))
+    """Choose among the sections on `page`.
+
+    That is `preferred_id`, or else the first that starts on the page, or else the one that runs onto it.
+    """
+    sections = select(Section).where(Section.revision_id == revision.id)
+    starting = session.scalars(sections.where(Section.page == page).order_by(Section.position))
+    continuing = session.scalars(
+        sections.where(Section.page < page).order_by(Section.position.desc()).limit(1)
+    )
+    candidates = [*starting, *continuing]
+    preferred = [section for section in candidates if section.id == preferred_id]
+    return next(iter(preferred or candidates), None)
