@@ -1,0 +1,84 @@
+"""Whom and what situation a text is specific to, as a bit mask. `data/facets.toml` defines the facets."""
+
+import re
+import tomllib
+from collections.abc import Iterable
+from dataclasses import dataclass
+
+import numpy as np
+
+from readback.accounts.scopes import Scope
+from readback.retrieval.arrays import BoolArray, IntArray
+from readback.retrieval.expansion_data import DATA_DIRECTORY
+
+NEVER_MATCHING_PATTERN = r"^\b\B"
+
+
+@dataclass(frozen=True)
+class Facet:
+    name: str
+    dimension: str
+    bit: int
+    question_pattern: re.Pattern[str]
+    reference_pattern: re.Pattern[str]
+    heading_pattern: re.Pattern[str]
+
+
+def _load_facets() -> list[Facet]:
+    dimensions = tomllib.loads((DATA_DIRECTORY / "facets.toml").read_text(encoding="utf-8"))
+    entries = [(dimension, *entry) for dimension, facets in dimensions.items() for entry in facets.items()]
+    return [
+        Facet(
+            name,
+            dimension,
+            1 << position,
+            re.compile(patterns["question"]),
+            re.compile(patterns.get("reference", NEVER_MATCHING_PATTERN)),
+            re.compile(patterns.get("heading", NEVER_MATCHING_PATTERN)),
+        )
+        for position, (dimension, name, patterns) in enumerate(entries)
+    ]
+
+
+FACETS = _load_facets()
+DIMENSION_MASKS = {
+    facet.dimension: sum(other.bit for other in FACETS if other.dimension == facet.dimension)
+    for facet in FACETS
+}
+SCOPE_BITS = {scope.value: facet.bit for scope in Scope for facet in FACETS if facet.name == scope}
+
+
+def find_question_facets(question: str) -> int:
+    question = question.lower()
+    return sum(facet.bit for facet in FACETS if facet.question_pattern.search(question))
+
+
+def find_reference_facets(document_code: str, rule_ref: str) -> int:
+    return sum(facet.bit for facet in FACETS if facet.reference_pattern.search(f"{document_code} {rule_ref}"))
+
+
+def find_heading_facets(heading: str) -> int:
+    heading = heading.lower()
+    return sum(facet.bit for facet in FACETS if facet.heading_pattern.search(heading))
+
+
+def merge_facets(preferred: int, fallback: int) -> int:
+    """Return `preferred`, with the bits of `fallback` in each dimension that `preferred` leaves open."""
+    return preferred | sum(fallback & mask for mask in DIMENSION_MASKS.values() if not preferred & mask)
+
+
+def convert_scopes_to_facets(scopes: Iterable[str]) -> int:
+    return sum(SCOPE_BITS[scope] for scope in set(scopes))
+
+
+def convert_facets_to_scopes(facets: int) -> frozenset[str]:
+    return frozenset(scope for scope, bit in SCOPE_BITS.items() if facets & bit)
+
+
+def compare_facets(chosen: int, item_facets: IntArray) -> tuple[BoolArray, BoolArray]:
+    """Return which items share a facet with `chosen`, and which differ from it in some dimension."""
+    has_conflict = np.zeros(len(item_facets), bool)
+    for mask in DIMENSION_MASKS.values():
+        if chosen & mask:
+            has_conflict |= (item_facets & mask > 0) & (item_facets & (chosen & mask) == 0)
+    return item_facets & chosen > 0, has_conflict
