@@ -25,7 +25,8 @@ HEADER_RULE_Y = 760
 FOOTER_RULE_Y = 64
 FOOTER_BASELINE = 52
 COVER_GAP = 60
-FOOTER_NOTICE = "Powered by EASA eRules"
+# The parser refuses a PDF whose footer lacks EASA's phrase.
+FOOTER_NOTICE = "Powered by EASA eRules (imitated for this sample)"
 COVER_NOTICE = (
     "This is a sample for developing and testing Readback. It is not an EASA publication. It retells a "
     "selection of rules in other words and leaves out many points, conditions and exceptions. Text marked "

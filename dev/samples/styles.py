@@ -40,6 +40,7 @@ BODY = ParagraphStyle(
     leading=13.4,
     spaceAfter=6,
     alignment=TA_JUSTIFY,
+    allowWidows=False,
     bulletFontName=REGULAR_FONT,
     bulletFontSize=11,
 )
