@@ -3,11 +3,8 @@
 from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import date
-from typing import Literal
 
-from readback.library.blocks import Block
-
-SectionKind = Literal["rule", "cs", "amc", "gm"]
+from readback.library.blocks import Block, SectionKind
 
 # Called with (completed_page_count, page_count).
 ProgressCallback = Callable[[int, int], None]

@@ -1,0 +1,55 @@
+"""Finds the images and diagrams of a page."""
+
+from dataclasses import dataclass
+
+from readback.ingestion.parsing.geometry import Box, merge_boxes
+from readback.ingestion.parsing.page_objects import TextRun
+from readback.ingestion.parsing.style import BODY_FONT_SIZE
+
+MAX_DRAWING_GAP = 40.0
+MIN_FIGURE_WIDTH = 36.0
+MIN_FIGURE_HEIGHT = 12.0
+MIN_PROSE_RUN_LENGTH = 70
+
+
+@dataclass
+class Figure:
+    box: Box
+    page: int
+
+
+def extract_figures(
+    drawings: list[Box], runs: list[TextRun], page: int
+) -> tuple[list[Figure], list[TextRun]]:
+    """Return the figures, and the runs that are not their labels. Labels make no sense without the picture."""
+    figures = []
+    prose_runs = [run for run in runs if _is_prose(run)]
+    for box in _cluster_drawings(drawings, prose_runs):
+        if not is_figure_sized(box):
+            continue
+        figures.append(Figure(box, page))
+        if not any(box.contains(*run.box.center) for run in prose_runs):
+            runs = [run for run in runs if not box.contains(*run.box.center)]
+    return figures, runs
+
+
+def is_figure_sized(box: Box) -> bool:
+    return box.width >= MIN_FIGURE_WIDTH and box.height >= MIN_FIGURE_HEIGHT
+
+
+def _cluster_drawings(drawings: list[Box], prose_runs: list[TextRun]) -> list[Box]:
+    clusters: list[Box] = []
+    for box in sorted(drawings, key=lambda box: box.top):
+        if (
+            clusters
+            and box.top - clusters[-1].bottom <= MAX_DRAWING_GAP
+            and not any(clusters[-1].bottom < run.baseline < box.top for run in prose_runs)
+        ):
+            clusters[-1] = merge_boxes([clusters[-1], box])
+        else:
+            clusters.append(box)
+    return clusters
+
+
+def _is_prose(run: TextRun) -> bool:
+    return len(run.text) >= MIN_PROSE_RUN_LENGTH and round(run.size) >= BODY_FONT_SIZE

@@ -1,0 +1,159 @@
+"""Finds the cells of ruled tables from a page's horizontal and vertical lines."""
+
+from bisect import bisect_right
+from collections.abc import Iterable, Sequence
+from dataclasses import dataclass
+from typing import NamedTuple
+
+from readback.ingestion.parsing.geometry import Box
+
+# Word draws one border as many pieces, each up to this far from the next or from the border's axis.
+SNAP_TOLERANCE = 2.6
+MAX_PIECE_GAP = 3.4
+MIN_EDGE_LENGTH = 6.0
+
+
+class Edge(NamedTuple):
+    """A ruled line at `position` on one axis, from `start` to `end` on the other."""
+
+    position: float
+    start: float
+    end: float
+
+    def covers(self, coordinate: float) -> bool:
+        return self.start - SNAP_TOLERANCE <= coordinate <= self.end + SNAP_TOLERANCE
+
+
+class CellSpan(NamedTuple):
+    """Inclusive row and column indexes of one cell, which may be merged."""
+
+    first_row: int
+    last_row: int
+    first_column: int
+    last_column: int
+
+
+@dataclass
+class Grid:
+    xs: list[float]
+    ys: list[float]
+    spans: list[list[CellSpan]]
+
+    @property
+    def box(self) -> Box:
+        return Box(self.xs[0], self.ys[0], self.xs[-1], self.ys[-1])
+
+    def find_span(self, x: float, y: float) -> CellSpan | None:
+        if not (self.xs[0] <= x < self.xs[-1] and self.ys[0] <= y < self.ys[-1]):
+            return None
+        return self.spans[bisect_right(self.ys, y) - 1][bisect_right(self.xs, x) - 1]
+
+
+def find_grids(rulings: Sequence[Box]) -> list[Grid]:
+    """Return the grids of two or more columns, smallest first, so that a nested table precedes its frame."""
+    horizontals = _merge_edges(
+        Edge(box.center[1], box.left, box.right)
+        for box in rulings
+        if box.width > max(box.height, SNAP_TOLERANCE)
+    )
+    verticals = _merge_edges(
+        Edge(box.center[0], box.top, box.bottom)
+        for box in rulings
+        if box.height > max(box.width, SNAP_TOLERANCE)
+    )
+    grids = [_build_grid(*component) for component in _group_connected(horizontals, verticals)]
+    grids = [grid for grid in grids if len(grid.xs) > 2 and len(grid.ys) > 1]
+    return sorted(grids, key=lambda grid: grid.box.width * grid.box.height)
+
+
+def snap_coordinates(coordinates: Iterable[float]) -> list[float]:
+    """Return the sorted `coordinates` without those that lie within the tolerance of an earlier one."""
+    snapped: list[float] = []
+    for coordinate in sorted(coordinates):
+        if not snapped or coordinate - snapped[-1] > SNAP_TOLERANCE:
+            snapped.append(coordinate)
+    return snapped
+
+
+def _merge_edges(pieces: Iterable[Edge]) -> list[Edge]:
+    pieces = list(pieces)
+    positions = snap_coordinates({piece.position for piece in pieces})
+    snapped_pieces = sorted(
+        (positions[bisect_right(positions, piece.position) - 1], piece.start, piece.end) for piece in pieces
+    )
+    edges: list[Edge] = []
+    for position, start, end in snapped_pieces:
+        if edges and edges[-1].position == position and start <= edges[-1].end + MAX_PIECE_GAP:
+            edges[-1] = Edge(position, edges[-1].start, max(end, edges[-1].end))
+        else:
+            edges.append(Edge(position, start, end))
+    return [edge for edge in edges if edge.end - edge.start >= MIN_EDGE_LENGTH]
+
+
+def _group_connected(horizontals: list[Edge], verticals: list[Edge]) -> list[tuple[list[Edge], list[Edge]]]:
+    components: list[tuple[set[Edge], set[Edge]]] = []
+    for horizontal in horizontals:
+        crossed = {
+            vertical
+            for vertical in verticals
+            if horizontal.covers(vertical.position) and vertical.covers(horizontal.position)
+        }
+        if not crossed:
+            continue
+        merged = ({horizontal}, crossed)
+        for component in [component for component in components if component[1] & crossed]:
+            components.remove(component)
+            merged = (merged[0] | component[0], merged[1] | component[1])
+        components.append(merged)
+    return [(sorted(rows), sorted(columns)) for rows, columns in components]
+
+
+def _build_grid(horizontals: list[Edge], verticals: list[Edge]) -> Grid:
+    xs = _get_boundaries(verticals, horizontals)
+    ys = _get_boundaries(horizontals, verticals)
+    row_count, column_count = len(ys) - 1, len(xs) - 1
+    has_top_edge = _find_ruled_intervals(horizontals, ys, xs)
+    has_left_edge = _find_ruled_intervals(verticals, xs, ys)
+    spans: dict[tuple[int, int], CellSpan] = {}
+    for row in range(row_count):
+        for column in range(column_count):
+            if (row, column) in spans:
+                continue
+            end_column = column + 1
+            while end_column < column_count and not (
+                (end_column, row) in has_left_edge or (row, end_column) in spans
+            ):
+                end_column += 1
+            columns = range(column, end_column)
+            end_row = row + 1
+            while end_row < row_count and not (
+                any((end_row, index) in has_top_edge for index in columns)
+                or any((index, end_row) in has_left_edge for index in columns[1:])
+            ):
+                end_row += 1
+            span = CellSpan(row, end_row - 1, column, end_column - 1)
+            spans.update({(index, other): span for index in range(row, end_row) for other in columns})
+    return Grid(xs, ys, [[spans[row, column] for column in range(column_count)] for row in range(row_count)])
+
+
+def _get_boundaries(edges: list[Edge], crossing_edges: list[Edge]) -> list[float]:
+    """Return the positions of `edges`. Where the outer border is not drawn, the crossing edges end at it."""
+    boundaries = sorted({edge.position for edge in edges})
+    start, end = min(edge.start for edge in crossing_edges), max(edge.end for edge in crossing_edges)
+    if start < boundaries[0] - MIN_EDGE_LENGTH:
+        boundaries.insert(0, start)
+    if end > boundaries[-1] + MIN_EDGE_LENGTH:
+        boundaries.append(end)
+    return boundaries
+
+
+def _find_ruled_intervals(
+    edges: list[Edge], positions: list[float], stops: list[float]
+) -> set[tuple[int, int]]:
+    """Return (position index, interval index) for each interval between `stops` that an edge covers."""
+    return {
+        (positions.index(edge.position), index)
+        for edge in edges
+        for index in range(len(stops) - 1)
+        if edge.covers(stops[index]) and edge.covers(stops[index + 1])
+    }

@@ -1,0 +1,76 @@
+"""Splits a heading into its reference and its title, and finds the rules that the reference names."""
+
+import re
+from dataclasses import dataclass
+
+from readback.library.blocks import SectionKind
+
+MATERIAL = r"(?:AMC|GM)(?: No\.? ?\d+|-?\d+(?:\.\d+)?[a-z]?| \d(?= ))?(?![A-Za-z\d]*[a-z]{2})"
+CS_RULE = r"CS(?:-[A-Z\d]+)?[ .](?:[A-Z\d-]+\.)*[A-Z]?\d+[A-Za-z]?\b"
+DOTTED_RULE = r"(?:\d{2,3}[A-Z]?|[A-Z][A-Z/-]*)(?:\.[A-Z][A-Za-z/-]*)*\.[A-Z]?\d+[A-Za-z]?(?:\.[A-Z\d]+s?\b)*"
+ARTICLE = r"Articles? \d+[a-z]{0,2}\b"
+NUMBER = r"(?:[IVX]+[a-d]?|\d+[A-Za-z]?|[A-Z])\b"
+DIVISION = rf"(?:Appendix|APPENDIX|Annex|ANNEX|PART) {NUMBER}"
+RULE = rf"{CS_RULE}|{DOTTED_RULE}|{ARTICLE}|{DIVISION}"
+POINTS = r"(?:\.\d+[a-z]?)?(?: ?\((?:[a-z]{1,4}|[A-Z]|\d[\w.]*)\)(?:\d\b)?|(?<=\))\))*"
+PART_NAME = r"\(?Part[- ][A-Z\d]+\b\)?"
+# AMC to certification specifications omit the "CS": "AMC E 20(f)", "AMC 25-11".
+BARE_CS_RULE = r"[A-Z]{1,4} \d+\b|\d+-\d+[A-Z]?\b"
+TARGET = rf"(?:{RULE}|{BARE_CS_RULE}|{PART_NAME}|(?:Subpart|Section|Chapter|Paragraphs?) {NUMBER}){POINTS}"
+CONNECTOR = r"(?:,? and | ?[,;&/] ?| to | of )"
+ITEM = rf"(?:{MATERIAL}(?: to)?[ .]?)*(?:point )?{TARGET}(?: \(Part[- ]\w+\))?"
+CONTINUATION = rf"{CONNECTOR}(?:{ITEM}|(?:\d+[a-z]?\b|(?=\()){POINTS}(?<![ ,;&/]))"
+MATERIAL_REFERENCE = re.compile(rf"(?:{MATERIAL} to \(\w\)\(\d\) of )?{ITEM}(?:{CONTINUATION})*")
+RULE_REFERENCE = re.compile(
+    rf"(?P<ref>{RULE})(?:\(\w+\))*(?: to (?:{DIVISION}|{PART_NAME})(?: {PART_NAME})?)?"
+)
+NAMED_RULE = re.compile(rf"(?<![\w.(])(?:{RULE})|(?<=AMC )(?:{BARE_CS_RULE})")
+SHORTHAND_NUMBER = re.compile(r"(?P<stem>Article|[A-Z.]+\.)s? ?\d+(?:&| and )(?P<number>\d+)\b(?!\.)")
+KIND_PREFIX = re.compile(r"(?:(?:Appendix|Annex) \w+ to )?(?P<kind>AMC|GM|CS)(?![a-z])")
+MATERIAL_PREFIX = re.compile(rf"^({MATERIAL})\.?(?=[A-Z])")
+APPLICABILITY_SUFFIX = re.compile(r"\s*\[applicable (?:from|until)\b.*", re.IGNORECASE)
+TITLE_SEPARATORS = " -–—:.;"
+KINDS: dict[str, SectionKind] = {"AMC": "amc", "GM": "gm", "CS": "cs"}
+
+
+@dataclass(frozen=True)
+class HeadingText:
+    """`ref` is empty for a heading without a reference, and `kind` is None unless the reference states it."""
+
+    ref: str
+    title: str
+    kind: SectionKind | None
+    named_rules: list[str]
+
+
+def parse_heading(heading: str) -> HeadingText:
+    text = MATERIAL_PREFIX.sub(r"\1 ", APPLICABILITY_SUFFIX.sub("", heading)) or heading
+    prefix = KIND_PREFIX.match(text)
+    kind = KINDS[prefix["kind"]] if prefix else None
+    if kind in ("amc", "gm") and (match := MATERIAL_REFERENCE.match(text)):
+        ref = match[0]
+        named_rules = _find_named_rules(ref[prefix.start("kind") :] if prefix else ref)
+    elif match := RULE_REFERENCE.match(text):
+        ref = _normalize_rule(match["ref"])
+        named_rules = [ref]
+    else:
+        return HeadingText("", text, kind, [])
+    return HeadingText(ref, _clean_title(text[match.end() :]), kind, named_rules)
+
+
+def _find_named_rules(ref: str) -> list[str]:
+    rules = [_normalize_rule(rule) for rule in NAMED_RULE.findall(ref)]
+    for match in SHORTHAND_NUMBER.finditer(ref):
+        separator = "" if match["stem"].endswith(".") else " "
+        rules.append(f"{match['stem']}{separator}{match['number']}")
+    return list(dict.fromkeys(rules))
+
+
+def _normalize_rule(rule: str) -> str:
+    return re.sub(r"^(?:APPENDIX|ANNEX|Articles)\b", lambda word: word[0].title().removesuffix("s"), rule)
+
+
+def _clean_title(text: str) -> str:
+    title = text.lstrip(TITLE_SEPARATORS)
+    enclosed = re.fullmatch(r"‘([^‘’]+)’|\(([^()]+)\)", title)
+    return (enclosed[1] or enclosed[2]) if enclosed else title
