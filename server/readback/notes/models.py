@@ -34,7 +34,3 @@ class Note(Base):
 
     revision: Mapped[Revision] = relationship(lazy="joined", innerjoin=True)
     section: Mapped[Section | None] = relationship(lazy="joined")
-
-    @property
-    def revision_label(self) -> str:
-        return self.revision.label

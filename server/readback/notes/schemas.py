@@ -1,5 +1,5 @@
 import uuid
-from datetime import datetime
+from datetime import date, datetime
 from typing import Annotated, Self
 
 from pydantic import AfterValidator, AwareDatetime, Field, model_validator
@@ -45,11 +45,19 @@ class NoteUpdate(ApiModel):
     text: NoteText | None = None
 
 
+class NoteRevision(ApiModel):
+    """What a device needs to show and edit a note of an earlier revision while offline."""
+
+    label: str
+    published_at: date
+    page_count: int
+
+
 class NoteOut(ApiModel):
     id: uuid.UUID
     document_id: uuid.UUID
     revision_id: uuid.UUID
-    revision_label: str
+    revision: NoteRevision
     section_id: uuid.UUID | None
     section: SectionAnchor | None
     page: int

@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+
+import { colors, layout, spacing } from '../../utils/theme';
+import { IconButton } from '../buttons';
+import { AppText } from '../common';
+import { DocumentNotes } from './DocumentNotes';
+
+/** The notes of the open document, beside the page. Takes the props of `DocumentNotes`. */
+export function NotesPanel({ onClose, ...notesProps }) {
+  const title = `Notes on ${notesProps.document.code}`;
+  return (
+    <View role="complementary" aria-label={title} style={styles.panel}>
+      <View style={styles.titleRow}>
+        <AppText variant="heading" role="heading" aria-level={2} style={layout.fill}>
+          {title}
+        </AppText>
+        <IconButton icon="close" label="Close notes" onPress={onClose} />
+      </View>
+      <View style={styles.body}>
+        <DocumentNotes {...notesProps} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flex: 1, backgroundColor: colors.surface },
+  titleRow: { ...layout.row, padding: spacing.xs, paddingLeft: spacing.lg },
+  body: { flex: 1, paddingHorizontal: spacing.lg },
+});

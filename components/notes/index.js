@@ -1,0 +1,3 @@
+export { NoteItem } from './NoteItem';
+export { NotesPanel } from './NotesPanel';
+export { NotesSheet } from './NotesSheet';

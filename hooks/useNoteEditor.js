@@ -1,0 +1,145 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useRef, useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { getContent } from '../services/notes/noteRecord';
+import { useNoteStore } from '../stores/noteStore';
+import { findSectionAtPage, toAnchor } from '../utils/contents';
+import { createNoteSchema } from '../utils/noteText';
+import { useContents } from './useContents';
+import { STORAGE_FAILURE_MESSAGE, reportStorageFailure, useNoteActions } from './useNotes';
+
+/**
+ * A draft is `{ id, noteId, base, values, savedAt }`. `noteId` is null for a new note. `base` is
+ * the content that an edit started from, or the position at which a new note was started.
+ */
+function findLatestDraft(isMatch) {
+  const drafts = [...useNoteStore.getState().drafts.values()].filter(isMatch);
+  return drafts.sort((first, second) => second.savedAt - first.savedAt)[0];
+}
+
+const toFormValues = ({ text, page }) => ({ text, page: String(page) });
+
+const toSectionFields = (section) => ({
+  sectionId: section?.id ?? null,
+  section: section ? toAnchor(section) : null,
+});
+
+function hasTypedText({ noteId, base }, values) {
+  if (noteId === null) return values.text.trim() !== '';
+  return values.text !== base.text || values.page !== String(base.page);
+}
+
+// A resumed draft gets a new id, since another browser tab may still be writing under the old one.
+const resumeDraft = (stored) => (stored ? { ...stored, id: randomUUID(), source: stored } : null);
+
+async function storeDraft({ source, ...draft }, values) {
+  const { storage, drafts } = useNoteStore.getState();
+  const isKept = values !== null && hasTypedText(draft, values);
+  await storage.writeDraft(draft.id, isKept ? { ...draft, values, savedAt: Date.now() } : null);
+  if (source && drafts.get(source.id)?.savedAt === source.savedAt) {
+    await storage.writeDraft(source.id, null);
+  }
+}
+
+/** The form that adds or edits a note of the open document. Every keystroke is stored as a draft. */
+export function useNoteEditor({ document, revision, page, section }) {
+  const { addNote, editNote } = useNoteActions();
+  const isOfDocument = ({ base }) => base.documentId === document.id;
+  // Null until the user types, so that an untouched form follows the Reader's page.
+  const [draft, setDraft] = useState(() => resumeDraft(findLatestDraft(isOfDocument)));
+  // Two keystrokes can arrive before a render, and must share one draft.
+  const draftRef = useRef(draft);
+  const isSavingRef = useRef(false);
+
+  const { label, publishedAt, pageCount } = revision;
+  const base = draft?.base ?? {
+    documentId: document.id,
+    revisionId: revision.id,
+    revision: { label, publishedAt, pageCount },
+    ...toSectionFields(section),
+    page,
+    text: '',
+  };
+  const { data: contents = [] } = useContents(base.revisionId);
+  const form = useForm({
+    defaultValues: draft?.values ?? toFormValues(base),
+    resolver: zodResolver(
+      createNoteSchema(base.revisionId === revision.id ? pageCount : base.revision.pageCount),
+    ),
+  });
+
+  const { setValue } = form;
+  useEffect(() => {
+    if (draft === null) setValue('page', String(page));
+  }, [draft, page, setValue]);
+
+  function replaceDraft(next) {
+    draftRef.current = next;
+    setDraft(next);
+  }
+
+  function openDraft(next) {
+    replaceDraft(next);
+    form.reset(next?.values ?? toFormValues(next?.base ?? { text: '', page }));
+  }
+
+  function handleChange() {
+    const values = form.getValues();
+    const current = draftRef.current ?? { id: randomUUID(), noteId: null, base };
+    const isBlank =
+      current.noteId === null && values.text === '' && values.page === String(current.base.page);
+    replaceDraft(isBlank ? null : current);
+    storeDraft(current, values).catch(reportStorageFailure);
+  }
+
+  function startEdit(note) {
+    if (draftRef.current?.noteId === note.id) return;
+    const stored = findLatestDraft(({ noteId }) => noteId === note.id);
+    openDraft(
+      resumeDraft(stored) ?? { id: randomUUID(), noteId: note.id, base: getContent(note.record) },
+    );
+    form.setFocus('text');
+  }
+
+  /** Drops the draft. After an edit, a half-typed new note returns to the form. */
+  async function closeDraft() {
+    const closed = draftRef.current;
+    const interrupted =
+      closed?.noteId && findLatestDraft((stored) => isOfDocument(stored) && stored.noteId === null);
+    openDraft(resumeDraft(interrupted));
+    if (closed) await storeDraft(closed, null).catch(reportStorageFailure);
+  }
+
+  async function saveNote(values) {
+    if (isSavingRef.current) return;
+    isSavingRef.current = true;
+    const keepsSection = values.page === base.page && base.sectionId !== null;
+    const fields = {
+      ...values,
+      ...(keepsSection ? {} : toSectionFields(findSectionAtPage(contents, values.page))),
+    };
+    try {
+      if (draft?.noteId) await editNote(draft.noteId, base, fields);
+      else await addNote({ ...base, ...fields });
+      await closeDraft();
+    } catch {
+      form.setError('text', { message: STORAGE_FAILURE_MESSAGE });
+    } finally {
+      isSavingRef.current = false;
+    }
+  }
+
+  return {
+    form,
+    base,
+    editedNoteId: draft?.noteId ?? null,
+    isResumed: Boolean(draft?.source),
+    hasChanges: () => draft !== null && hasTypedText(draft, form.getValues()),
+    handleChange,
+    startEdit,
+    closeDraft,
+    submit: () => form.handleSubmit(saveNote)(),
+  };
+}

@@ -1,0 +1,7 @@
+import { httpClient } from './httpClient';
+
+/** @returns {Promise<import('./schema').DocumentOut[]>} */
+export async function fetchDocuments(signal) {
+  const response = await httpClient.get('/documents', { signal });
+  return response.data;
+}
