@@ -1,0 +1,53 @@
+"""The Celery application: `celery --app readback.worker worker --beat`."""
+
+from celery import Celery
+from celery.schedules import crontab
+
+from readback.database import create_database_engine, create_session_factory
+from readback.ingestion.easa_client import EasaClient, EasaSettings
+from readback.jobs import CeleryJobQueue, Job
+from readback.settings import Settings
+from readback.tasks import JobContext, run_job
+from readback.updates.push import ExpoPushSender, ExpoSettings
+
+SCHEDULES = {
+    # The job runs hourly to retry failures; it contacts EASA only when `is_sync_due`.
+    Job.SYNC_LIBRARY: crontab(minute="17"),
+    Job.INGEST_UPLOADS: crontab(minute="*"),
+    Job.SEND_NOTIFICATIONS: crontab(minute="*"),
+    Job.CHECK_RECEIPTS: crontab(minute="*/5"),
+    Job.PURGE_RECORDS: crontab(minute="47"),
+}
+
+
+def create_worker(settings: Settings, easa_settings: EasaSettings, expo_settings: ExpoSettings) -> Celery:
+    context = JobContext(
+        session_factory=create_session_factory(create_database_engine(settings.database_url)),
+        storage_directory=settings.storage_dir,
+        job_queue=CeleryJobQueue(settings.redis_url),
+        push_sender=ExpoPushSender(expo_settings.expo_url, expo_settings.expo_access_token),
+        easa_client=EasaClient(easa_settings.easa_url),
+    )
+    celery = Celery("readback", broker=settings.redis_url)
+    celery.conf.update(
+        # The parser starts child processes, which the daemonic processes of the default pool cannot.
+        worker_pool="threads",
+        # A thread per job, so that a long sync delays no notification.
+        worker_concurrency=len(Job),
+        broker_connection_max_retries=None,
+        task_ignore_result=True,
+        timezone="UTC",
+        beat_schedule={job.value: {"task": job.value, "schedule": SCHEDULES[job]} for job in Job},
+    )
+    for job in Job:
+        _register_task(celery, job, context)
+    return celery
+
+
+def _register_task(celery: Celery, job: Job, context: JobContext) -> None:
+    @celery.task(name=job.value, shared=False)
+    def run_task() -> None:
+        run_job(job, context)
+
+
+app = create_worker(Settings(), EasaSettings(), ExpoSettings())
