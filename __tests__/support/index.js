@@ -1,0 +1,3 @@
+export { createConversation, createEmail, findDocument } from '../../dev/testAccounts';
+export * from './app';
+export * from './server';

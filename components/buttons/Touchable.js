@@ -1,0 +1,21 @@
+import { Pressable, StyleSheet } from 'react-native';
+
+/** A button with pressed and hover feedback, and no look of its own. */
+export function Touchable({ style, ...pressableProps }) {
+  return (
+    <Pressable
+      role="button"
+      style={({ pressed, hovered }) => [
+        style,
+        hovered && styles.hovered,
+        pressed && styles.pressed,
+      ]}
+      {...pressableProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  hovered: { opacity: 0.88 },
+  pressed: { opacity: 0.62 },
+});

@@ -1,0 +1,3 @@
+export { Input } from './Input';
+export { SearchInput } from './SearchInput';
+export { Toggle } from './Toggle';

@@ -1,0 +1,9 @@
+import { FlatBar, Screen } from '../components/common';
+
+export function ChangesScreen() {
+  return (
+    <Screen>
+      <FlatBar title="Changes" />
+    </Screen>
+  );
+}

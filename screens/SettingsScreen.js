@@ -1,0 +1,9 @@
+import { FlatBar, Screen } from '../components/common';
+
+export function SettingsScreen() {
+  return (
+    <Screen>
+      <FlatBar title="Settings" />
+    </Screen>
+  );
+}

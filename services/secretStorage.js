@@ -1,0 +1,10 @@
+import * as SecureStore from 'expo-secure-store';
+
+// A notification can start the app while the phone is locked.
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const readSecret = (key) => SecureStore.getItemAsync(key, OPTIONS);
+
+export const writeSecret = (key, value) => SecureStore.setItemAsync(key, value, OPTIONS);
+
+export const deleteSecret = (key) => SecureStore.deleteItemAsync(key, OPTIONS);
