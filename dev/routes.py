@@ -1,6 +1,7 @@
 """The /dev routes. They answer loopback clients only, since the outbox signs anyone in."""
 
 from ipaddress import ip_address
+from urllib.parse import urlsplit
 
 from fastapi import APIRouter, Depends, Request
 
@@ -10,6 +11,8 @@ from readback.errors import InvalidRequestError, NotFoundError
 from readback.ingestion.parsing import BookError
 from readback.jobs import Job
 from readback.schemas import ApiModel
+
+LOOPBACK_HOSTS = ("localhost", "127.0.0.1", "::1")
 
 
 class OutboxEntry(ApiModel):
@@ -21,7 +24,10 @@ class PublishedEdition(ApiModel):
 
 
 async def require_loopback_client(request: Request) -> None:
-    if request.client is None or not ip_address(request.client.host).is_loopback:
+    # A page of another site would reach these routes through the developer's own browser.
+    origin_host = urlsplit(request.headers.get("Origin", "http://localhost")).hostname
+    is_loopback = request.client is not None and ip_address(request.client.host).is_loopback
+    if not is_loopback or origin_host not in LOOPBACK_HOSTS:
         raise NotFoundError("The /dev routes answer loopback clients only.")
 
 

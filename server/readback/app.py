@@ -7,7 +7,7 @@ from datetime import timedelta
 from importlib.metadata import version
 
 import anyio
-from fastapi import FastAPI
+from fastapi import Depends, FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from fastapi.middleware.gzip import GZipMiddleware
 from fastapi.routing import APIRoute
@@ -21,13 +21,20 @@ from readback.assistant.router import router as assistant_router
 from readback.assistant.stream import AnswerRunner
 from readback.database import create_database_engine, create_session_factory
 from readback.error_handlers import register_error_handlers
-from readback.errors import InvalidRequestError, UnauthorizedError, UnavailableError, describe_errors
+from readback.errors import (
+    InvalidRequestError,
+    LimitError,
+    UnauthorizedError,
+    UnavailableError,
+    describe_errors,
+)
 from readback.ingestion.router import router as ingestion_router
 from readback.jobs import JobQueue
 from readback.library.files import PDF_MEDIA_TYPE
 from readback.library.router import router as library_router
 from readback.notes.router import router as notes_router
 from readback.portal import serve_portal
+from readback.rate_limits import RequestRateLimit, limit_ip_rate
 from readback.retrieval.router import router as retrieval_router
 from readback.retrieval.service import IndexProvider
 from readback.settings import ApiSettings
@@ -71,7 +78,8 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         lifespan=lifespan,
         max_body_size=MAX_BODY_SIZE,
         generate_unique_id_function=get_operation_id,
-        responses=describe_errors(UnauthorizedError, InvalidRequestError, UnavailableError),
+        responses=describe_errors(UnauthorizedError, InvalidRequestError, LimitError, UnavailableError),
+        dependencies=[Depends(limit_ip_rate)],
     )
     register_error_handlers(app)
     for router in ROUTERS:
@@ -100,6 +108,8 @@ def create_app(settings: ApiSettings, adapters: Adapters) -> FastAPI:
     app.state.job_queue = adapters.job_queue
     app.state.index_provider = index_provider
     app.state.notice_listener = notice_listener
+    app.state.user_rate_limit = RequestRateLimit(settings.requests_per_minute_per_user)
+    app.state.ip_rate_limit = RequestRateLimit(settings.requests_per_minute_per_ip)
     app.state.answer_runner = AnswerRunner(
         session_factory,
         adapters.create_composer(index_provider),

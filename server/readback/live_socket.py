@@ -56,6 +56,7 @@ class NoticeListener:
 
     def __init__(self, database_url: str) -> None:
         self.database_url = database_url
+        self.is_listening = False
         self._subscriptions_by_user: dict[uuid.UUID, set[Subscription]] = defaultdict(set)
 
     @contextlib.contextmanager
@@ -74,7 +75,9 @@ class NoticeListener:
             try:
                 await self._forward_notices()
             except psycopg.OperationalError:
-                logger.warning("notice_connection_lost")
+                if self.is_listening:
+                    logger.warning("notice_connection_lost")
+                self.is_listening = False
                 await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
     async def _forward_notices(self) -> None:
@@ -82,6 +85,7 @@ class NoticeListener:
             self.database_url, autocommit=True, connect_timeout=CONNECT_TIMEOUT_SECONDS
         ) as connection:
             await connection.execute(f"LISTEN {NOTES_CHANNEL}; LISTEN {LIBRARY_CHANNEL}")
+            self.is_listening = True
             # Notices that were sent while no connection listened are lost.
             self._broadcast_topic("notes")
             self._broadcast_topic("library")

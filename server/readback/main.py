@@ -1,14 +1,55 @@
-"""The production API: `uvicorn --factory readback.main:create_production_app`."""
+"""The production API: `python -m readback.main`."""
 
+import sys
+
+import uvicorn
 from fastapi import FastAPI
+from pydantic import ValidationError
 
 from readback.accounts.mailer import SmtpMailer, SmtpSettings
 from readback.app import Adapters, create_app
 from readback.jobs import CeleryJobQueue
+from readback.logs import RequestLogMiddleware, configure_logging
 from readback.settings import ApiSettings
+
+MAX_WEBSOCKET_MESSAGE_SIZE = 4096
+SHUTDOWN_TIMEOUT_SECONDS = 10
+
+
+class ProductionSettings(ApiSettings, SmtpSettings):
+    host: str = "127.0.0.1"
+    process_count: int = 2
+    trusted_proxies: list[str] = []
+    """The addresses or networks whose X-Forwarded-For header is believed."""
 
 
 def create_production_app() -> FastAPI:
-    settings = ApiSettings()
-    adapters = Adapters(mailer=SmtpMailer(SmtpSettings()), job_queue=CeleryJobQueue(settings.redis_url))
-    return create_app(settings, adapters)
+    configure_logging()
+    settings = ProductionSettings()
+    app = create_app(settings, Adapters(SmtpMailer(settings), CeleryJobQueue(settings.redis_url)))
+    app.add_middleware(RequestLogMiddleware)
+    return app
+
+
+def run_api() -> None:
+    try:
+        settings = ProductionSettings()
+    except ValidationError as error:
+        sys.exit("\n".join(f"{str(cause['loc'][0]).upper()}: {cause['msg']}" for cause in error.errors()))
+    uvicorn.run(
+        "readback.main:create_production_app",
+        factory=True,
+        host=settings.host,
+        port=settings.port,
+        workers=settings.process_count,
+        forwarded_allow_ips=settings.trusted_proxies,
+        access_log=False,
+        log_level="warning",
+        server_header=False,
+        ws_max_size=MAX_WEBSOCKET_MESSAGE_SIZE,
+        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+    )
+
+
+if __name__ == "__main__":
+    run_api()

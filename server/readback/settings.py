@@ -29,4 +29,7 @@ class ApiSettings(Settings):
     portal_dir: Path | None = None
     cors_origins: list[str] = []
     has_ip_limits: bool = True
+    """Whether sent and wrong codes are also limited per client IP."""
+    requests_per_minute_per_user: int = 1200
+    requests_per_minute_per_ip: int = 12_000
     answer_timeout_seconds: float = 45

@@ -7,14 +7,13 @@ import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy import Engine, event
 
+from dev.server import create_dev_app
 from readback.accounts.sessions import start_session
 from tests.factories import create_user
 
 
 @pytest.fixture
 def app(settings, session_factory):
-    from dev.server import create_dev_app
-
     return create_dev_app(settings, session_factory)
 
 

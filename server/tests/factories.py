@@ -7,7 +7,9 @@ from sqlalchemy import func, select
 
 from readback.accounts.models import User
 from readback.library.blocks import Block
+from readback.library.files import get_revision_path
 from readback.library.models import Category, Document, Edition, Revision, Section
+from readback.retrieval.service import rebuild_index
 
 
 def save_row(session, row):
@@ -71,3 +73,25 @@ def create_section(session, revision, ref="ORO.GEN.105", text="The operator shal
         "blocks": [Block(text=text, page=page)],
     }
     return save_row(session, Section(revision=revision, ref=ref, page=page, **defaults | fields))
+
+
+def create_indexed_document(session, storage_directory):
+    """Create a searchable library of one document, with a file and with ORO.FTL.210 on page 7."""
+    document = create_document(session)
+    create_section(
+        session,
+        document.current_revision,
+        ref="ORO.FTL.210",
+        title="Flight times and duty periods",
+        page=7,
+        blocks=[
+            Block(marker="(b)", text="A crew member's flight time must stay within:", page=7),
+            Block(marker="(1)", depth=1, text="100 hours in any 28 consecutive days.", page=7),
+        ],
+    )
+    path = get_revision_path(storage_directory, document.current_revision_id)
+    path.parent.mkdir(parents=True, exist_ok=True)
+    path.write_bytes(b"%PDF-1.7")
+    rebuild_index(session, storage_directory)
+    session.commit()
+    return document

@@ -1,20 +1,26 @@
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from readback.accounts.models import User, UserSession
 from readback.accounts.sessions import authenticate_token
 from readback.dependencies import SessionDep, SettingsDep
 from readback.errors import UnauthorizedError
+from readback.rate_limits import RequestRateLimit
 
 BearerDep = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
 
-def get_user_session(credentials: BearerDep, session: SessionDep, settings: SettingsDep) -> UserSession:
+def get_user_session(
+    request: Request, credentials: BearerDep, session: SessionDep, settings: SettingsDep
+) -> UserSession:
     if credentials is None:
         raise UnauthorizedError("The Authorization header has no bearer token.")
-    return authenticate_token(session, credentials.credentials, settings.session_secret)
+    user_session = authenticate_token(session, credentials.credentials, settings.session_secret)
+    user_rate_limit: RequestRateLimit = request.app.state.user_rate_limit
+    user_rate_limit.count_request(str(user_session.user_id))
+    return user_session
 
 
 UserSessionDep = Annotated[UserSession, Depends(get_user_session)]

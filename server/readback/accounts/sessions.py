@@ -16,17 +16,21 @@ SESSION_LIFETIME = timedelta(days=180)
 TOKEN_ALGORITHM = "HS256"
 
 
+def load_signing_key(secret: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret.get_secret_value(), TOKEN_ALGORITHM)
+
+
 def start_session(session: Session, user: User, secret: SecretStr) -> str:
     """Store a new session and return its token."""
     user_session = UserSession(id=uuid.uuid4(), user=user, expires_at=get_current_time() + SESSION_LIFETIME)
     session.add(user_session)
     claims = {"sid": str(user_session.id), "exp": user_session.expires_at}
-    return jwt.encode(claims, secret.get_secret_value(), TOKEN_ALGORITHM)
+    return jwt.encode(claims, load_signing_key(secret), TOKEN_ALGORITHM)
 
 
 def authenticate_token(session: Session, token: str, secret: SecretStr) -> UserSession:
     try:
-        claims = jwt.decode(token, secret.get_secret_value(), [TOKEN_ALGORITHM])
+        claims = jwt.decode(token, load_signing_key(secret), [TOKEN_ALGORITHM])
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError("The token is invalid or expired.") from error
     user_session = session.get(UserSession, uuid.UUID(claims["sid"]))
@@ -37,5 +41,8 @@ def authenticate_token(session: Session, token: str, secret: SecretStr) -> UserS
 
 def register_push_token(session: Session, user_session: UserSession, push_token: str) -> None:
     """Move `push_token` to this session: a device notifies only the account that signed in last."""
-    session.execute(update(UserSession).where(UserSession.push_token == push_token).values(push_token=None))
+    other_holders = update(UserSession).where(
+        UserSession.push_token == push_token, UserSession.id != user_session.id
+    )
+    session.execute(other_holders.values(push_token=None))
     user_session.push_token = push_token

@@ -1,0 +1,86 @@
+"""Structured logs, one JSON object a line. They hold no code, token, question or note text."""
+
+import re
+import sys
+import time
+import traceback
+import uuid
+from http import HTTPStatus
+
+import structlog
+from starlette.datastructures import Headers, MutableHeaders
+from starlette.types import ASGIApp, Message, Receive, Scope, Send
+from structlog.typing import EventDict, WrappedLogger
+
+from readback.error_handlers import render_error_body
+from readback.errors import ErrorBody
+
+REQUEST_ID_HEADER = "X-Request-Id"
+REQUEST_ID_PATTERN = re.compile(r"[A-Za-z0-9-]{8,64}")
+INTERNAL_ERROR_BODY = ErrorBody(code="internal_error", message="The request failed. The server logged why.")
+
+logger = structlog.get_logger()
+
+
+def describe_exception(wrapped_logger: WrappedLogger, method_name: str, event: EventDict) -> EventDict:
+    """Log an exception's type and stack but not its message, which can quote a user's input."""
+    error = sys.exception()
+    if event.pop("exc_info", False) and error is not None:
+        frames = traceback.extract_tb(error.__traceback__)
+        event["error_type"] = type(error).__name__
+        event["stack"] = [f"{frame.filename}:{frame.lineno} {frame.name}" for frame in frames]
+    return event
+
+
+def configure_logging() -> None:
+    structlog.configure(
+        processors=[
+            structlog.contextvars.merge_contextvars,
+            structlog.processors.add_log_level,
+            structlog.processors.TimeStamper(fmt="iso"),
+            describe_exception,
+            structlog.processors.JSONRenderer(),
+        ],
+        logger_factory=structlog.WriteLoggerFactory(),
+    )
+
+
+class RequestLogMiddleware:
+    """Gives each request an id and logs its outcome, without the query string, which holds searches."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] != "http":
+            await self.app(scope, receive, send)
+            return
+        forwarded_id = Headers(scope=scope).get(REQUEST_ID_HEADER, "")
+        request_id = forwarded_id if REQUEST_ID_PATTERN.fullmatch(forwarded_id) else uuid.uuid4().hex
+        start_time = time.perf_counter()
+        status_code: int | None = None
+
+        async def send_with_request_id(message: Message) -> None:
+            nonlocal status_code
+            if message["type"] == "http.response.start":
+                status_code = message["status"]
+                MutableHeaders(scope=message)[REQUEST_ID_HEADER] = request_id
+            await send(message)
+
+        with structlog.contextvars.bound_contextvars(request_id=request_id):
+            try:
+                await self.app(scope, receive, send_with_request_id)
+            except Exception:
+                # Not raised again, since uvicorn would log the exception's message.
+                logger.exception("request_failed")
+                if status_code is None:
+                    response = render_error_body(HTTPStatus.INTERNAL_SERVER_ERROR, INTERNAL_ERROR_BODY)
+                    await response(scope, receive, send_with_request_id)
+            duration_ms = round((time.perf_counter() - start_time) * 1000, 1)
+            logger.info(
+                "request",
+                method=scope["method"],
+                path=scope["path"],
+                status=status_code,
+                duration_ms=duration_ms,
+            )
