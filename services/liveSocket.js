@@ -1,5 +1,8 @@
 import { getApiUrl } from '../config/api';
 import { getRetryDelay } from '../utils/backoff';
+import { reportUnauthorized } from './httpClient';
+
+const UNAUTHORIZED_CLOSE_CODE = 4401;
 
 /** Connects to the API's /live WebSocket, and again whenever the connection drops. */
 export function openLiveSocket(token, { onNotesChange, onLibraryChange }) {
@@ -30,7 +33,8 @@ export function openLiveSocket(token, { onNotesChange, onLibraryChange }) {
     socket.onmessage = handleMessage;
     // A close event follows every error.
     socket.onerror = () => {};
-    socket.onclose = () => {
+    socket.onclose = ({ code }) => {
+      if (code === UNAUTHORIZED_CLOSE_CODE) reportUnauthorized(`Bearer ${token}`);
       failureCount += 1;
       retryTimer = setTimeout(reconnect, getRetryDelay(failureCount));
     };

@@ -31,7 +31,7 @@ export function DocumentNotes(props) {
   return <LoadedDocumentNotes key={props.document.id} {...props} />;
 }
 
-function LoadedDocumentNotes({ document, revision, page, section, onOpenLocation }) {
+function LoadedDocumentNotes({ document, revision, page, section, listStyle, onOpenLocation }) {
   const notes = useNotes(document.id);
   const { deleteNote } = useNoteActions();
   const editor = useNoteEditor({ document, revision, page, section });
@@ -73,6 +73,7 @@ function LoadedDocumentNotes({ document, revision, page, section, onOpenLocation
             onDelete={setNoteToDelete}
           />
         )}
+        style={listStyle}
         contentContainerStyle={styles.content}
       />
       {noteToDelete && (

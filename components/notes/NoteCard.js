@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { reportStorageFailure, useNoteActions } from '../../hooks/useNotes';
 import { formatNoteLocation } from '../../utils/noteGroups';
 import { formatNotePreview } from '../../utils/noteText';
-import { colors, layout, sizes, spacing } from '../../utils/theme';
+import { colors, layout, spacing } from '../../utils/theme';
 import { IconButton, TextLink, Touchable } from '../buttons';
 import { Card } from '../cards';
 import { AppText, Badge, Banner, Icon } from '../common';
@@ -23,26 +23,40 @@ export function NoteCard({ note, revision, isRaised, isEdited, onOpenLocation, o
 
   return (
     <Card isRaised={isRaised} style={isEdited && styles.editedCard}>
-      <View>
+      <Touchable
+        accessibilityHint="Opens the page of this note"
+        onPress={openNote}
+        style={styles.text}
+      >
+        <AppText>{isExpanded ? note.text : preview}</AppText>
+      </Touchable>
+      {preview !== note.text && (
+        <TextLink
+          label={isExpanded ? 'Show less' : 'Show more'}
+          aria-expanded={isExpanded}
+          onPress={() => setIsExpanded(!isExpanded)}
+          style={styles.toggle}
+        />
+      )}
+      <View style={styles.footer}>
+        {/* Repeats the action of the text for a finger, so keyboards and screen readers skip it. */}
         <Touchable
-          accessibilityHint="Opens the page of this note"
+          role="none"
+          accessible={false}
+          tabIndex={-1}
           onPress={openNote}
-          style={styles.body}
+          style={[styles.details, !onEdit && styles.spreadDetails]}
         >
-          <AppText>{isExpanded ? note.text : preview}</AppText>
-          <View style={[styles.details, onEdit && styles.detailsBesideActions]}>
-            <AppText variant="caption" color="textMuted" style={styles.location}>
-              {formatNoteLocation(note)}
-            </AppText>
-            {note.syncState === 'pending' && <Badge label="Pending" tone="warning" />}
-            {note.syncState === 'synced' && (
-              <View accessible role="img" aria-label="Synced">
-                <Icon name="cloud-done-outline" size={16} color="success" />
-              </View>
-            )}
-          </View>
+          <AppText variant="caption" color="textMuted" style={styles.location}>
+            {formatNoteLocation(note)}
+          </AppText>
+          {note.syncState === 'pending' && <Badge label="Pending" tone="warning" />}
+          {note.syncState === 'synced' && (
+            <View accessible role="img" aria-label="Synced">
+              <Icon name="cloud-done-outline" size={16} color="success" />
+            </View>
+          )}
         </Touchable>
-        {/* A sibling of the card's button, since a button inside a button is unreachable. */}
         {onEdit && (
           <View style={styles.actions}>
             <IconButton
@@ -64,14 +78,6 @@ export function NoteCard({ note, revision, isRaised, isEdited, onOpenLocation, o
           </View>
         )}
       </View>
-      {preview !== note.text && (
-        <TextLink
-          label={isExpanded ? 'Show less' : 'Show more'}
-          aria-expanded={isExpanded}
-          onPress={() => setIsExpanded(!isExpanded)}
-          style={styles.toggle}
-        />
-      )}
       {revision && revision.id !== note.revisionId && (
         <RevisionNotice
           note={note}
@@ -96,13 +102,29 @@ export function NoteCard({ note, revision, isRaised, isEdited, onOpenLocation, o
 
 const styles = StyleSheet.create({
   editedCard: { borderColor: colors.accent },
-  body: { gap: spacing.sm },
-  details: { ...layout.row, flexWrap: 'wrap', justifyContent: 'space-between', rowGap: spacing.xs },
-  detailsBesideActions: {
-    justifyContent: 'flex-start',
-    paddingRight: 2 * sizes.touchTarget - spacing.md,
+  // Extends the touch target over the card's padding.
+  text: {
+    margin: -spacing.lg,
+    marginBottom: -spacing.sm,
+    padding: spacing.lg,
+    paddingBottom: spacing.sm,
   },
-  location: { flexShrink: 1 },
-  actions: { position: 'absolute', right: -spacing.md, bottom: -spacing.md, flexDirection: 'row' },
   toggle: { alignSelf: 'flex-start' },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: spacing.xxl,
+    marginBottom: -spacing.xs,
+  },
+  details: {
+    ...layout.row,
+    flex: 1,
+    alignSelf: 'stretch',
+    alignContent: 'center',
+    flexWrap: 'wrap',
+    rowGap: spacing.xs,
+  },
+  spreadDetails: { justifyContent: 'space-between' },
+  location: { flexShrink: 1 },
+  actions: { flexDirection: 'row', marginVertical: -spacing.md, marginRight: -spacing.md },
 });

@@ -1,8 +1,16 @@
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { Sheet } from '../modals';
 import { DocumentNotes } from './DocumentNotes';
 
+// Leaves the top of the page in sight, unless that would leave too little room for the form.
+const MAX_HEIGHT_RATIO = 0.56;
+const MIN_HEIGHT = 380;
+
 /** The notes of the open document, over the Reader. Takes the props of `DocumentNotes`. */
 export function NotesSheet({ visible, onClose, onOpenLocation, ...notesProps }) {
+  const { height, isLargeText } = useWindowLayout();
+  const maxHeight = isLargeText ? height : Math.max(height * MAX_HEIGHT_RATIO, MIN_HEIGHT);
+
   function openLocation(location) {
     onClose();
     onOpenLocation(location);
@@ -15,7 +23,7 @@ export function NotesSheet({ visible, onClose, onOpenLocation, ...notesProps }) 
       isScrollable={false}
       onClose={onClose}
     >
-      <DocumentNotes {...notesProps} onOpenLocation={openLocation} />
+      <DocumentNotes {...notesProps} listStyle={{ maxHeight }} onOpenLocation={openLocation} />
     </Sheet>
   );
 }
