@@ -12,7 +12,7 @@ from readback.database import create_database_engine, create_session_factory, mi
 from readback.models import Base
 from readback.settings import ApiSettings, Settings
 
-pytest_plugins = ["tests.api_fixtures"]
+pytest_plugins = ["tests.api_fixtures", "tests.publishing_fixtures"]
 
 
 @pytest.fixture(scope="session")
