@@ -6,6 +6,7 @@ from pathlib import Path
 import structlog
 
 from readback.accounts.service import purge_expired_credentials
+from readback.assistant.quota import purge_old_charges
 from readback.database import SessionFactory, get_current_time
 from readback.ingestion.easa_client import EasaClient
 from readback.ingestion.runs import purge_old_runs
@@ -66,5 +67,6 @@ def _purge_records(session_factory: SessionFactory) -> None:
         purge_deleted_notes(session, now)
     with session_factory.begin() as session:
         purge_expired_credentials(session)
+        purge_old_charges(session)
         purge_expired_notifications(session, now)
         purge_old_runs(session, now)

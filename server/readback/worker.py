@@ -1,14 +1,18 @@
 """The Celery application: `celery --app readback.worker worker --beat`."""
 
+import structlog
 from celery import Celery
 from celery.schedules import crontab
 
 from readback.database import create_database_engine, create_session_factory
 from readback.ingestion.easa_client import EasaClient, EasaSettings
 from readback.jobs import CeleryJobQueue, Job
+from readback.logs import configure_logging
 from readback.settings import Settings
 from readback.tasks import JobContext, run_job
 from readback.updates.push import ExpoPushSender, ExpoSettings
+
+logger = structlog.get_logger()
 
 SCHEDULES = {
     # The job runs hourly to retry failures; it contacts EASA only when `is_sync_due`.
@@ -35,6 +39,7 @@ def create_worker(settings: Settings, easa_settings: EasaSettings, expo_settings
         # A thread per job, so that a long sync delays no notification.
         worker_concurrency=len(Job),
         broker_connection_max_retries=None,
+        worker_redirect_stdouts=False,
         task_ignore_result=True,
         timezone="UTC",
         beat_schedule={job.value: {"task": job.value, "schedule": SCHEDULES[job]} for job in Job},
@@ -47,7 +52,13 @@ def create_worker(settings: Settings, easa_settings: EasaSettings, expo_settings
 def _register_task(celery: Celery, job: Job, context: JobContext) -> None:
     @celery.task(name=job.value, shared=False)
     def run_task() -> None:
-        run_job(job, context)
+        with structlog.contextvars.bound_contextvars(job=job.value):
+            try:
+                run_job(job, context)
+            except Exception:
+                # Not raised again, since Celery would log the message, which can quote user data.
+                logger.exception("job_failed")
 
 
+configure_logging()
 app = create_worker(Settings(), EasaSettings(), ExpoSettings())

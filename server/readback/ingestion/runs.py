@@ -5,6 +5,7 @@ from datetime import datetime, timedelta
 
 import structlog
 from sqlalchemy import delete, select
+from sqlalchemy.exc import DBAPIError
 from sqlalchemy.orm import Session
 
 from readback.database import SessionFactory, get_current_time
@@ -16,7 +17,7 @@ from readback.ingestion.service import IngestionResult
 logger = structlog.get_logger()
 
 RUN_RETENTION = timedelta(days=90)
-INTERRUPTION_ERROR = "The process ended before the book was published."
+INTERRUPTION_ERROR = "The run was interrupted: its process ended or lost the database."
 
 
 def execute_run(
@@ -32,6 +33,9 @@ def execute_run(
     except (BookError, DownloadError, OSError) as error:
         mark_failed(run, str(error))
     except Exception as error:
+        if isinstance(error, DBAPIError) and error.connection_invalidated:
+            # The book is not at fault: the run stays unfinished, and its job repeats it.
+            raise
         logger.exception("ingestion_failed", run_id=str(run.id))
         mark_failed(run, f"Unexpected {type(error).__name__}; the log has the traceback.")
     else:

@@ -11,11 +11,15 @@ from sqlalchemy.orm import Session
 from readback.database import SessionFactory, get_current_time
 from readback.ingestion.limits import MAX_BOOK_BYTES, MEGABYTE
 from readback.ingestion.locks import acquire_publishing_lock
-from readback.ingestion.parsing import BookError, ProgressCallback, parse_book
+from readback.ingestion.parsing import BookError, ParsedBook, ProgressCallback, parse_book
 from readback.ingestion.publishing import publish_book
-from readback.ingestion.revision_files import remove_uncommitted_files
+from readback.ingestion.revision_files import (
+    list_revisions_without_file,
+    remove_uncommitted_files,
+    restore_revision_files,
+)
 from readback.library.models import Edition
-from readback.retrieval.service import prune_indexes
+from readback.retrieval.service import ensure_index, prune_indexes
 
 
 @dataclass(frozen=True)
@@ -29,8 +33,8 @@ class IngestionResult:
 
 
 def find_book_paths(paths: Iterable[Path]) -> list[Path]:
-    """Replace each directory with the PDFs under it. One without any is kept, and fails to ingest."""
-    return [book_path for path in paths for book_path in sorted(path.rglob("*.[pP][dD][fF]")) or [path]]
+    """Replace each directory with the PDFs directly in it. One without any is kept, and fails to ingest."""
+    return [book_path for path in paths for book_path in sorted(path.glob("*.[pP][dD][fF]")) or [path]]
 
 
 def ingest_book(
@@ -40,14 +44,16 @@ def ingest_book(
     report_progress: ProgressCallback | None = None,
     category_name: str | None = None,
 ) -> IngestionResult:
-    """Publish the book in one transaction. When this raises, the library is as it was.
+    """Publish the book in one transaction, so that a failure leaves the library as it was.
 
+    For a book that is already published, only files missing from `storage_directory` are written.
     `category_name` replaces the category that the parser derives from the book's title.
     """
     sha256, md5 = _compute_digests(path)
     with session_factory() as session:
-        if result := _find_existing_result(session, sha256):
-            return result
+        edition = _find_edition(session, sha256)
+        if edition and not list_revisions_without_file(session, edition, storage_directory):
+            return IngestionResult(False, edition.title, edition.label, [])
 
     book = parse_book(path, report_progress)
     book = replace(book, category_name=category_name or book.category_name)
@@ -56,23 +62,29 @@ def ingest_book(
     try:
         with session_factory.begin() as session:
             acquire_publishing_lock(session)
-            if result := _find_existing_result(session, sha256):
-                return result
-            edition = Edition(
-                title=book.title,
-                label=book.label,
-                published_at=book.published_at,
-                amendment_number=book.amendment_number,
-                issue_number=book.issue_number,
-                sha256=sha256,
-                md5=md5,
-                is_sample=book.is_sample,
-                ingested_at=get_current_time(),
-            )
-            publish_book(session, book, edition, path, storage_directory)
+            if edition := _find_edition(session, sha256):
+                revisions = list_revisions_without_file(session, edition, storage_directory)
+                restore_revision_files(path, book.parts, revisions, storage_directory)
+                ensure_index(session, storage_directory)
+                return IngestionResult(False, edition.title, edition.label, [])
+            publish_book(session, book, _build_edition(book, sha256, md5), path, storage_directory)
     finally:
         _remove_unused_files(session_factory, storage_directory)
     return IngestionResult(True, book.title, book.label, [part.code for part in book.parts])
+
+
+def _build_edition(book: ParsedBook, sha256: str, md5: str) -> Edition:
+    return Edition(
+        title=book.title,
+        label=book.label,
+        published_at=book.published_at,
+        amendment_number=book.amendment_number,
+        issue_number=book.issue_number,
+        sha256=sha256,
+        md5=md5,
+        is_sample=book.is_sample,
+        ingested_at=get_current_time(),
+    )
 
 
 def _compute_digests(path: Path) -> tuple[str, str]:
@@ -85,9 +97,8 @@ def _compute_digests(path: Path) -> tuple[str, str]:
     return hashlib.sha256(content).hexdigest(), hashlib.md5(content, usedforsecurity=False).hexdigest()
 
 
-def _find_existing_result(session: Session, sha256: str) -> IngestionResult | None:
-    edition = session.scalar(select(Edition).where(Edition.sha256 == sha256))
-    return IngestionResult(False, edition.title, edition.label, []) if edition else None
+def _find_edition(session: Session, sha256: str) -> Edition | None:
+    return session.scalar(select(Edition).where(Edition.sha256 == sha256))
 
 
 def _remove_unused_files(session_factory: SessionFactory, storage_directory: Path) -> None:

@@ -1,5 +1,7 @@
 """Ingests the editions that EASA has published and the library lacks."""
 
+import shutil
+import uuid
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from datetime import datetime
@@ -20,7 +22,7 @@ from readback.library.models import Edition
 
 MAX_CHECKS_PER_DAY = 4
 HISTORY_RUN_NAME = "Publication history"
-DOWNLOAD_FILE_NAME = "download.pdf"
+DOWNLOAD_DIRECTORY_NAME = "downloads"
 
 
 class SyncError(Exception):
@@ -89,16 +91,17 @@ class LibrarySync:
             raise
 
     def _download_and_ingest(self, publication: Publication) -> IngestionResult:
-        # The sync lock makes a fixed name safe, and the next download replaces what a crash leaves.
-        path = self.storage_directory / DOWNLOAD_FILE_NAME
-        self.storage_directory.mkdir(parents=True, exist_ok=True)
+        directory = self.storage_directory / DOWNLOAD_DIRECTORY_NAME
+        directory.mkdir(parents=True, exist_ok=True)
+        path = directory / f"{uuid.uuid4()}.pdf"
         try:
             self.client.download_book(publication, path)
             return ingest_book(
                 path, self.session_factory, self.storage_directory, category_name=publication.domain_name
             )
         finally:
-            path.unlink(missing_ok=True)
+            # This also removes the download of a killed process.
+            shutil.rmtree(directory)
 
 
 def is_sync_due(session: Session, now: datetime) -> bool:
