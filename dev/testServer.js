@@ -33,6 +33,14 @@ function readState(directory) {
   return fs.existsSync(statePath) ? JSON.parse(fs.readFileSync(statePath, 'utf8')) : null;
 }
 
+function formatDatabaseUrl(databaseName) {
+  const url = new URL(POSTGRES_URL);
+  url.pathname = databaseName;
+  return url.href;
+}
+
+const getTestDatabaseUrl = (directory) => formatDatabaseUrl(readState(directory).databaseName);
+
 /** Returns the address of the server that belongs to `directory`, which it starts if needed. */
 async function ensureTestServer(directory, environment = {}) {
   const { port } = readState(directory) ?? (await startTestServer(directory, environment));
@@ -43,8 +51,7 @@ async function startTestServer(directory, environment) {
   fs.mkdirSync(directory, { recursive: true });
   const port = await findFreePort();
   const databaseName = `readback_app_test_${process.pid}_${port}`;
-  const databaseUrl = new URL(POSTGRES_URL);
-  databaseUrl.pathname = databaseName;
+  
   const logPath = path.join(directory, LOG_FILE_NAME);
   const log = fs.openSync(logPath, 'w');
 
@@ -55,7 +62,7 @@ async function startTestServer(directory, environment) {
       ...process.env,
       DEV_LIBRARY_DIR: undefined,
       PORT: String(port),
-      DATABASE_URL: databaseUrl.href,
+      DATABASE_URL: formatDatabaseUrl(databaseName),
       STORAGE_DIR: path.join(directory, 'storage'),
       ...environment,
     },
@@ -89,4 +96,4 @@ function stopTestServer(directory) {
   fs.rmSync(directory, { recursive: true, maxRetries: 3 });
 }
 
-module.exports = { START_TIMEOUT_MS, ensureTestServer, stopTestServer };
+module.exports = { START_TIMEOUT_MS, ensureTestServer, getTestDatabaseUrl, stopTestServer };

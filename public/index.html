@@ -23,7 +23,7 @@
       #root {
         display: flex;
       }
-      :focus-visible {
+      :focus-visible:not(input, textarea) {
         outline: 2px solid #a5b4fc;
         outline-offset: -2px;
       }

@@ -1,9 +1,8 @@
-import { create, isCancel } from 'axios';
+import { HttpStatusCode, create, isCancel } from 'axios';
 
 import { getApiUrl } from '../config/api';
 
 const REQUEST_TIMEOUT_MS = 20_000;
-const HTTP_UNAUTHORIZED = 401;
 
 /** A refused or unanswered request. `status` is undefined when no reply arrived. */
 export class ApiError extends Error {
@@ -50,7 +49,7 @@ httpClient.interceptors.request.use(
 
 httpClient.interceptors.response.use(null, (error) => {
   if (isCancel(error)) throw error;
-  if (error.response?.status === HTTP_UNAUTHORIZED) {
+  if (error.response?.status === HttpStatusCode.Unauthorized) {
     reportUnauthorized(error.config.headers.Authorization);
   }
   throw new ApiError(error.response?.status, error.response?.data);

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
+import { HttpStatusCode } from 'axios';
 
 const STORAGE_KEY_PREFIX = 'readback.queries.';
 const CACHE_VERSION = '1';
@@ -9,10 +10,9 @@ export const MAX_CACHE_LENGTH = 600_000;
 export const PERSIST_INTERVAL_MS = 1000;
 const DEFAULT_STALE_TIME_MS = 30_000;
 const MAX_RETRY_COUNT = 1;
-const HTTP_SERVER_ERROR = 500;
 
 function shouldRetry(failureCount, error) {
-  const isTransient = error.isNetworkError || error.status >= HTTP_SERVER_ERROR;
+  const isTransient = error.isNetworkError || error.status >= HttpStatusCode.InternalServerError;
   return Boolean(isTransient) && failureCount < MAX_RETRY_COUNT;
 }
 

@@ -1,6 +1,7 @@
 import { formatDate, isFutureDate, isPastDate } from './dates';
 
 const INDENT = '  ';
+export const OMISSION_MARK = '[…]';
 
 /** Returns the dated label of text that is not in force today or will end, or else null. */
 export function getApplicability({ applicableFrom, applicableUntil }) {
@@ -18,6 +19,9 @@ export function getApplicability({ applicableFrom, applicableUntil }) {
 
 export const getBaseDepth = (blocks) => Math.min(...blocks.map((block) => block.depth));
 
+/** Returns whether a quote leaves out text between two of its blocks. */
+export const hasOmission = (previousBlock, block) => block.index > previousBlock?.index + 1;
+
 function formatBlockContent(block) {
   if (block.kind === 'table') return block.rows.map((row) => row.join(' | ')).join('\n');
   if (block.kind === 'figure') return '[Figure or formula: see the PDF]';
@@ -28,10 +32,12 @@ function formatBlockContent(block) {
 export function formatBlocks(blocks) {
   const baseDepth = getBaseDepth(blocks);
   return blocks
-    .map((block) => {
+    .flatMap((block, position) => {
       const applicability = block.kind !== 'applicability' && getApplicability(block);
       const suffix = applicability ? ` [${applicability.label}]` : '';
-      return INDENT.repeat(block.depth - baseDepth) + formatBlockContent(block) + suffix;
+      const indent = block.kind === 'table' ? '' : INDENT.repeat(block.depth - baseDepth);
+      const line = indent + formatBlockContent(block) + suffix;
+      return hasOmission(blocks[position - 1], block) ? [indent + OMISSION_MARK, line] : [line];
     })
     .join('\n');
 }

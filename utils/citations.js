@@ -9,10 +9,10 @@ export function formatReference({ sectionRef, paragraph }) {
 
 /** Returns the book, edition, Part, rule, paragraph and EASA's printed page on one line. */
 export function formatCitation(source) {
-  const { bookTitle, revisionLabel, documentCode, bookPage } = source;
+  const { bookTitle, revisionLabel, supersededBy, documentCode, bookPage } = source;
   return [
     bookTitle,
-    `${revisionLabel} edition`,
+    `${revisionLabel} edition${supersededBy ? ' (superseded)' : ''}`,
     documentCode,
     formatReference(source),
     bookPage && `page ${bookPage}`,

@@ -2,9 +2,10 @@
 import path from 'node:path';
 
 import { createApiClient, createTestAccount, readCode } from '../../dev/testAccounts';
-import { START_TIMEOUT_MS, ensureTestServer } from '../../dev/testServer';
+import { START_TIMEOUT_MS, ensureTestServer, getTestDatabaseUrl } from '../../dev/testServer';
 import { NetworkProxy } from './network';
 
+const SERVER_DIRECTORY = path.join(process.env.TEST_RUN_DIRECTORY, process.env.JEST_WORKER_ID);
 // Short enough for a test to wait for the `timeout` fault.
 const SERVER_ENVIRONMENT = { ANSWER_TIMEOUT_SECONDS: '8' };
 
@@ -16,12 +17,14 @@ export const createAccount = (email) => createTestAccount(devApi.defaults.baseUR
 
 export const readSignInCode = (email) => readCode(devApi.defaults.baseURL, email);
 
+export const getDatabaseUrl = () =>
+  process.env.TEST_API_DATABASE_URL ?? getTestDatabaseUrl(SERVER_DIRECTORY);
+
 export const setFaults = (faults) => devApi.put('/dev/faults', faults);
 
 beforeAll(async () => {
-  const directory = path.join(process.env.TEST_RUN_DIRECTORY, process.env.JEST_WORKER_ID);
   const serverUrl =
-    process.env.TEST_API_URL ?? (await ensureTestServer(directory, SERVER_ENVIRONMENT));
+    process.env.TEST_API_URL ?? (await ensureTestServer(SERVER_DIRECTORY, SERVER_ENVIRONMENT));
   devApi.defaults.baseURL = serverUrl;
   process.env.EXPO_PUBLIC_API_URL = await network.start(serverUrl);
 }, START_TIMEOUT_MS);

@@ -13,7 +13,7 @@ const CELL_PADDING = spacing.sm;
 
 /** A table that scrolls sideways when its columns do not fit. */
 export function TableBlock({ block, textColor, textStyle }) {
-  const { rows, headerRowCount } = block;
+  const { rows, headerRowCount, highlightedRows = [] } = block;
   const { fontScale } = useWindowLayout();
   const [viewportWidth, setViewportWidth] = useState(Infinity);
   const characterCounts = useMemo(
@@ -47,11 +47,18 @@ export function TableBlock({ block, textColor, textStyle }) {
         <View role="table" style={[styles.table, { width: tableWidth }]}>
           {rows.map((cells, rowIndex) => {
             const isHeader = rowIndex < headerRowCount;
+            const isHighlighted = highlightedRows.includes(rowIndex);
+            const bodyColor = isHighlighted ? 'highlightText' : textColor;
             return (
               <View
                 key={rowIndex}
                 role="row"
-                style={[styles.row, rowIndex > 0 && styles.laterRow, isHeader && styles.headerRow]}
+                style={[
+                  styles.row,
+                  rowIndex > 0 && styles.laterRow,
+                  isHeader && styles.headerRow,
+                  isHighlighted && styles.highlightedRow,
+                ]}
               >
                 {columnWidths.map((width, columnIndex) => (
                   <View
@@ -65,7 +72,7 @@ export function TableBlock({ block, textColor, textStyle }) {
                   >
                     <AppText
                       variant={isHeader ? 'captionStrong' : 'caption'}
-                      color={isHeader ? 'text' : textColor}
+                      color={isHeader ? 'text' : bodyColor}
                       style={textStyle}
                     >
                       {cells[columnIndex]}
@@ -90,6 +97,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   laterRow: { borderTopWidth: 1, borderTopColor: colors.outline },
   headerRow: { backgroundColor: colors.surfaceRaised },
+  highlightedRow: { backgroundColor: colors.highlight },
   cell: { paddingHorizontal: CELL_PADDING, paddingVertical: 6 },
   laterCell: { borderLeftWidth: 1, borderLeftColor: colors.outline },
 });

@@ -1,0 +1,87 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from '@testing-library/react-native';
+
+import { httpClient } from '../../services/httpClient';
+import {
+  createAccount,
+  createConversation,
+  pressButton,
+  readSignInCode,
+  renderSignedInApp,
+  restartApp,
+  setAirplaneMode,
+  typeInto,
+} from '../support';
+
+async function expireSession(account) {
+  await account.api.post('/auth/sign-out');
+  await restartApp();
+  await screen.findByText('Your session expired');
+}
+
+async function renderAppWithConversation(question) {
+  const account = await createAccount();
+  await createConversation(account, question);
+  await renderSignedInApp({ account });
+  await screen.findByText(question);
+  return account;
+}
+
+it('stays signed in offline after a restart', async () => {
+  await renderSignedInApp();
+  setAirplaneMode(true);
+
+  await restartApp();
+
+  expect(await screen.findByRole('tab', { name: 'Ask' })).toBeSelected();
+  expect(screen.getByText('Offline')).toBeOnTheScreen();
+});
+
+it('returns to Sign-in with the address filled in when the session has ended', async () => {
+  const account = await renderSignedInApp();
+
+  await expireSession(account);
+
+  expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue(account.email);
+});
+
+it('deletes the cached conversations when the session ends', async () => {
+  const account = await renderAppWithConversation('Private question?');
+
+  await expireSession(account);
+  await restartApp();
+
+  const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  expect(JSON.stringify(storedEntries)).not.toContain('Private question?');
+});
+
+it('shows the next account none of the previous conversations', async () => {
+  const { email } = await createAccount();
+  await expireSession(await renderAppWithConversation('Private question?'));
+
+  await typeInto('E-mail address', email);
+  await pressButton('Send code');
+  await screen.findByLabelText('Six-digit code');
+  await typeInto('Six-digit code', await readSignInCode(email));
+
+  await screen.findByRole('tab', { name: 'Ask' });
+  expect(screen.queryByText('Private question?')).toBeNull();
+});
+
+it('keeps the session when the token of an earlier session is refused', async () => {
+  await renderSignedInApp();
+
+  const request = httpClient.get('/me', { headers: { Authorization: 'Bearer earlier' } });
+
+  await expect(request).rejects.toMatchObject({ status: 401 });
+  await expect(httpClient.get('/me')).resolves.toMatchObject({ status: 200 });
+});
+
+it('starts signed out after a reinstall, which keeps the iOS keychain', async () => {
+  await renderSignedInApp();
+  await AsyncStorage.clear();
+
+  await restartApp();
+
+  expect(await screen.findByLabelText('E-mail address')).toBeOnTheScreen();
+});

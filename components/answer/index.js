@@ -1,0 +1,2 @@
+export { ExchangeList } from './ExchangeList';
+export { FollowUpBar } from './FollowUpBar';
