@@ -7,6 +7,7 @@ from itertools import pairwise
 from readback.ingestion.parsing.applicability import (
     BRACKET_START,
     apply_dates,
+    apply_source_act_dates,
     find_bracket,
     has_open_bracket,
 )
@@ -17,13 +18,15 @@ from readback.ingestion.parsing.page_tables import TableFragment
 from readback.ingestion.parsing.style import MIN_HEADING_FONT_SIZE, PAGE_MARGIN
 from readback.ingestion.parsing.tables import Table
 from readback.ingestion.parsing.wrapping import get_separator, is_wrapped
-from readback.library.blocks import Block, BlockKind
+from readback.library.blocks import Block
 
 INDENT_TOLERANCE = 8.0
 CENTERING_TOLERANCE = 6.0
 MIN_CENTERED_INDENT = 150.0
 MAX_SUBHEADING_LENGTH = 250
-CAPTION = re.compile(r"(?:Table|Figure) [A-Z]?[.-]?\d[\w.-]*(?:$|:| ?[—–-] | [A-Z(])")
+MAX_SUBHEADING_SENTENCE_LENGTH = 60
+CAPTION_NUMBER = re.compile(r"(?:Table|Figure) [A-Z]?[.-]?\d[\w.-]*")
+CAPTION = re.compile(rf"{CAPTION_NUMBER.pattern}(?:$|:| ?[—–-] | [A-Z])")
 
 Element = list[Line] | Table | Figure | SourceLine
 
@@ -90,51 +93,50 @@ class _BlockBuilder:
             )
             self._append(block, element.is_purple)
         else:
-            self._add_paragraph(element)
+            self._add_lines(element)
 
-    def _add_paragraph(self, lines: list[Line]) -> None:
-        first_line = lines[0]
-        is_purple = 2 * sum(len(line.text) for line in lines if line.is_purple) > sum(
-            len(line.text) for line in lines
-        )
-        markers, text = _split_markers(first_line)
-        page_breaks = []
-        for previous, line in pairwise(lines):
-            text += get_separator(previous, line)
-            if line.page != previous.page:
-                page_breaks.append(len(text))
-            text += line.full_text
-
+    def _add_lines(self, lines: list[Line]) -> None:
+        """Add a paragraph, and as a block of its own the dated bracket that may end it."""
+        page = lines[0].page
+        is_purple = _is_mostly_purple(lines)
+        markers, text, page_breaks = _join_paragraph(lines)
         # A point can start with its first subpoint on the same line: "(a) (1) ...".
         for marker in markers[:-1]:
-            depth = self._push_indent(marker.x)
-            self._append(Block(marker=marker.text, depth=depth, page=first_line.page), is_purple)
+            self._append(Block(marker=marker.text, depth=self._push_indent(marker.x), page=page), is_purple)
 
         bracket_start = find_bracket(text)
         if bracket_start != 0:
             body = text[:bracket_start].rstrip()
             block = Block(
-                kind=_classify_paragraph(lines, body, has_marker=bool(markers)),
-                marker=markers[-1].text if markers else "",
-                text=body,
-                page=first_line.page,
-                page_breaks=[offset for offset in page_breaks if offset < len(body)],
+                text=body, page=page, page_breaks=[offset for offset in page_breaks if offset < len(body)]
             )
-            if not markers and (CAPTION.match(body) or _is_centered(first_line)):
-                block.depth = self._child_depth if CAPTION.match(body) else 0
-            else:
-                block.depth = self._push_indent(markers[-1].x if markers else first_line.x)
-                self._child_depth = block.depth + bool(markers)
+            self._set_structure(block, lines, markers[-1] if markers else None)
             self._append(block, is_purple)
         if bracket_start is not None:
             block = Block(
                 kind="applicability",
                 depth=self.blocks[-1].depth if self.blocks else 0,
                 text=text[bracket_start:],
-                page=first_line.page + sum(offset <= bracket_start for offset in page_breaks),
+                page=page + sum(offset <= bracket_start for offset in page_breaks),
                 page_breaks=[offset - bracket_start for offset in page_breaks if offset > bracket_start],
             )
             self._append(block, is_purple)
+
+    def _set_structure(self, block: Block, lines: list[Line], marker: Marker | None) -> None:
+        """Set the kind, marker and depth. A caption belongs to the point above it, wherever it is printed."""
+        if not marker and self._is_caption(block.text):
+            block.kind, block.depth = "heading", self._child_depth
+            return
+        block.kind = "heading" if _is_subheading(lines, block.text) else "paragraph"
+        if marker or not _is_centered(lines[0]):
+            block.marker = marker.text if marker else ""
+            block.depth = self._push_indent(marker.x if marker else lines[0].x)
+            self._child_depth = block.depth + bool(marker)
+
+    def _is_caption(self, text: str) -> bool:
+        follows_number = bool(self.blocks and CAPTION_NUMBER.fullmatch(self.blocks[-1].text))
+        is_title = follows_number and not text.endswith((".", ":"))
+        return len(text) <= MAX_SUBHEADING_LENGTH and (is_title or CAPTION.match(text) is not None)
 
     def _push_indent(self, x: float) -> int:
         while self._indents and self._indents[-1] > x - INDENT_TOLERANCE:
@@ -144,24 +146,34 @@ class _BlockBuilder:
 
     def _append(self, block: Block, is_purple: bool) -> None:
         block.source_act = self._source_act
+        apply_source_act_dates(block, self._source_act)
         self.blocks.append(block)
         self.purple_flags.append(is_purple)
 
 
-def _split_markers(line: Line) -> tuple[list[Marker], str]:
-    first_word, _, rest = line.text.partition(" ")
-    if not line.markers and PLAIN_MARKER.fullmatch(first_word):
-        return [Marker(first_word, line.x)], rest
-    return line.markers, line.text
+def _join_paragraph(lines: list[Line]) -> tuple[list[Marker], str, list[int]]:
+    """Return the markers, the text, and the text offsets at which pages start."""
+    markers, text = lines[0].markers, lines[0].text
+    first_word, _, rest = text.partition(" ")
+    if not markers and PLAIN_MARKER.fullmatch(first_word):
+        markers, text = [Marker(first_word, lines[0].x)], rest
+    page_breaks = []
+    for previous, line in pairwise(lines):
+        text += get_separator(previous, line) if text else ""
+        if line.page != previous.page:
+            page_breaks.append(len(text))
+        text += line.full_text
+    return markers, text, page_breaks
 
 
-def _classify_paragraph(lines: list[Line], text: str, has_marker: bool) -> BlockKind:
-    if not text or len(text) > MAX_SUBHEADING_LENGTH:
-        return "paragraph"
-    if CAPTION.match(text) and not has_marker:
-        return "heading"
+def _is_mostly_purple(lines: list[Line]) -> bool:
+    return 2 * sum(len(line.text) for line in lines if line.is_purple) > sum(len(line.text) for line in lines)
+
+
+def _is_subheading(lines: list[Line], text: str) -> bool:
+    max_length = MAX_SUBHEADING_SENTENCE_LENGTH if text.endswith((".", ";", ",")) else MAX_SUBHEADING_LENGTH
     is_emphasized = all(line.is_bold or line.size >= MIN_HEADING_FONT_SIZE for line in lines)
-    return "heading" if is_emphasized and not text.endswith((";", ",")) else "paragraph"
+    return is_emphasized and 0 < len(text) <= max_length
 
 
 def _is_centered(line: Line) -> bool:

@@ -1,6 +1,9 @@
 """Reads a book's pages in worker processes, then assembles its Parts."""
 
+import os
 import re
+import threading
+import time
 from collections.abc import Sequence
 from concurrent.futures import BrokenExecutor
 from itertools import repeat
@@ -20,6 +23,7 @@ from readback.ingestion.parsing.sections import build_sections
 
 MAX_WORKER_COUNT = 4
 BATCH_PAGE_COUNT = 50
+PARENT_POLL_SECONDS = 1.0
 SAMPLE_TITLE = re.compile(r"\bSample\b", re.IGNORECASE)
 
 
@@ -48,8 +52,11 @@ def parse_book(path: Path, report_progress: ProgressCallback | None = None) -> P
 
 
 def _read_book(path: Path, report_progress: ProgressCallback | None) -> tuple[BookInfo, list[PageLayout]]:
+    worker_count = min(cpu_count(), MAX_WORKER_COUNT)
     # loky neither forks, which is unsafe in a threaded server, nor imports the caller's main module.
-    with ProcessPoolExecutor(min(cpu_count(), MAX_WORKER_COUNT)) as executor:
+    with ProcessPoolExecutor(
+        worker_count, initializer=_exit_with_parent, initargs=(os.getpid(),)
+    ) as executor:
         info = executor.submit(read_book_info, path).result()
         pages = range(1, info.page_count + 1)
         batches = [
@@ -61,6 +68,17 @@ def _read_book(path: Path, report_progress: ProgressCallback | None) -> tuple[Bo
             if report_progress:
                 report_progress(len(layouts), info.page_count)
     return info, layouts
+
+
+def _exit_with_parent(parent_id: int) -> None:
+    """End this worker when its parent is killed: it would otherwise block on the result pipe for ever."""
+
+    def watch_parent() -> None:
+        while os.getppid() == parent_id:
+            time.sleep(PARENT_POLL_SECONDS)
+        os._exit(1)
+
+    threading.Thread(target=watch_parent, daemon=True).start()
 
 
 def _build_part(outline: PartOutline, layouts: Sequence[PageLayout]) -> ParsedPart:

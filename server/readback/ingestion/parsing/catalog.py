@@ -12,7 +12,7 @@ CATEGORY_KEYWORDS = {
     "Unmanned Aircraft Systems": r"unmanned aircraft|u-space",
     "Aerodromes": r"aerodrome",
     "Air Traffic Management": r"air traffic|atm/ans",
-    "Initial Airworthiness": r"initial airworthiness|environmental (?:protection|certification)|\bcs-|amc-20",
+    "Initial Airworthiness and Environmental Protection": r"airworthiness|environmental|\bcs-|amc-20",
 }
 
 # For a book that states its regulation neither in its title nor in its cover regulation.

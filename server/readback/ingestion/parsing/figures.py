@@ -23,7 +23,7 @@ def extract_figures(
 ) -> tuple[list[Figure], list[TextRun]]:
     """Return the figures, and the runs that are not their labels. Labels make no sense without the picture."""
     figures = []
-    prose_runs = [run for run in runs if _is_prose(run)]
+    prose_runs = [run for run in runs if _is_prose(run) or _is_caption(run, drawings)] if drawings else []
     for box in _cluster_drawings(drawings, prose_runs):
         if not is_figure_sized(box):
             continue
@@ -53,3 +53,9 @@ def _cluster_drawings(drawings: list[Box], prose_runs: list[TextRun]) -> list[Bo
 
 def _is_prose(run: TextRun) -> bool:
     return len(run.text) >= MIN_PROSE_RUN_LENGTH and round(run.size) >= BODY_FONT_SIZE
+
+
+def _is_caption(run: TextRun, drawings: list[Box]) -> bool:
+    return run.text.startswith(("Figure", "Table")) and not any(
+        box.contains(*run.box.center) for box in drawings
+    )

@@ -3,6 +3,7 @@
 from bisect import bisect_right
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
+from itertools import product
 from typing import NamedTuple
 
 from readback.ingestion.parsing.geometry import Box
@@ -11,6 +12,9 @@ from readback.ingestion.parsing.geometry import Box
 SNAP_TOLERANCE = 2.6
 MAX_PIECE_GAP = 3.4
 MIN_EDGE_LENGTH = 6.0
+
+# A (row, column) pair.
+Position = tuple[int, int]
 
 
 class Edge(NamedTuple):
@@ -38,6 +42,8 @@ class Grid:
     xs: list[float]
     ys: list[float]
     spans: list[list[CellSpan]]
+    open_spans: set[CellSpan]
+    """The cells that no line separates from some neighbour, as around the tick boxes of a form."""
 
     @property
     def box(self) -> Box:
@@ -111,29 +117,41 @@ def _group_connected(horizontals: list[Edge], verticals: list[Edge]) -> list[tup
 def _build_grid(horizontals: list[Edge], verticals: list[Edge]) -> Grid:
     xs = _get_boundaries(verticals, horizontals)
     ys = _get_boundaries(horizontals, verticals)
-    row_count, column_count = len(ys) - 1, len(xs) - 1
-    has_top_edge = _find_ruled_intervals(horizontals, ys, xs)
-    has_left_edge = _find_ruled_intervals(verticals, xs, ys)
-    spans: dict[tuple[int, int], CellSpan] = {}
-    for row in range(row_count):
-        for column in range(column_count):
-            if (row, column) in spans:
-                continue
-            end_column = column + 1
-            while end_column < column_count and not (
-                (end_column, row) in has_left_edge or (row, end_column) in spans
-            ):
-                end_column += 1
-            columns = range(column, end_column)
-            end_row = row + 1
-            while end_row < row_count and not (
-                any((end_row, index) in has_top_edge for index in columns)
-                or any((index, end_row) in has_left_edge for index in columns[1:])
-            ):
-                end_row += 1
-            span = CellSpan(row, end_row - 1, column, end_column - 1)
-            spans.update({(index, other): span for index in range(row, end_row) for other in columns})
-    return Grid(xs, ys, [[spans[row, column] for column in range(column_count)] for row in range(row_count)])
+    rows, columns = range(len(ys) - 1), range(len(xs) - 1)
+    top_edges = _find_ruled_intervals(horizontals, ys, xs)
+    left_edges = {(row, column) for column, row in _find_ruled_intervals(verticals, xs, ys)}
+    spans = _merge_positions(rows, columns, top_edges, left_edges)
+    open_spans = set()
+    for (row, column), span in spans.items():
+        for edges, neighbour in ((top_edges, (row - 1, column)), (left_edges, (row, column - 1))):
+            if (row, column) not in edges and spans.get(neighbour, span) != span:
+                open_spans |= {span, spans[neighbour]}
+    return Grid(xs, ys, [[spans[row, column] for column in columns] for row in rows], open_spans)
+
+
+def _merge_positions(
+    rows: range, columns: range, top_edges: set[Position], left_edges: set[Position]
+) -> dict[Position, CellSpan]:
+    """Grow each cell to the right, then downwards, until it meets a line."""
+    spans: dict[Position, CellSpan] = {}
+    for row, column in product(rows, columns):
+        if (row, column) in spans:
+            continue
+        end_column = column + 1
+        while (
+            end_column in columns and (row, end_column) not in left_edges and (row, end_column) not in spans
+        ):
+            end_column += 1
+        span_columns = range(column, end_column)
+        end_row = row + 1
+        while end_row in rows and not (
+            any((end_row, index) in top_edges for index in span_columns)
+            or any((end_row, index) in left_edges for index in span_columns[1:])
+        ):
+            end_row += 1
+        span = CellSpan(row, end_row - 1, column, end_column - 1)
+        spans.update(dict.fromkeys(product(range(row, end_row), span_columns), span))
+    return spans
 
 
 def _get_boundaries(edges: list[Edge], crossing_edges: list[Edge]) -> list[float]:

@@ -36,7 +36,10 @@ class Marker(NamedTuple):
 
 @dataclass(slots=True)
 class Line:
-    """`text` starts at `text_x`, after the `markers` that a tab sets off from it."""
+    """`text` starts at `text_x`, after the `markers` that a tab sets off from it.
+
+    `has_trailing_space` is None where the PDF omits the space at the end of every line.
+    """
 
     text: str
     markers: list[Marker]
@@ -48,7 +51,7 @@ class Line:
     color: Color
     is_bold: bool
     is_formula: bool = False
-    has_trailing_space: bool = False
+    has_trailing_space: bool | None = None
     band_kind: SectionKind | None = None
     page: int = 0
     right_margin: float = 0.0
@@ -116,7 +119,7 @@ def _build_line(runs: list[TextRun]) -> Line:
         color=_find_main_color(visible_runs),
         is_bold=all(run.is_bold for run in word_runs),
         is_formula=math_length >= MIN_FORMULA_CHARACTER_SHARE * len(text),
-        has_trailing_space=text.endswith(" "),
+        has_trailing_space=text.endswith(" ") if longest_run.has_explicit_spaces else None,
     )
 
 

@@ -34,6 +34,7 @@ class TextRun:
     is_bold: bool
     direction: int = 0
     is_math: bool = False
+    has_explicit_spaces: bool = False
 
 
 @dataclass(slots=True)
@@ -56,6 +57,10 @@ def read_page_objects(page: pdfium.PdfPage) -> PageObjects:
     reader = _ObjectReader(page)
     for index in range(pdfium_c.FPDFPage_CountObjects(page.raw)):
         reader.read_object(pdfium_c.FPDFPage_GetObject(page.raw, index), reader.page_matrix)
+    # Word keeps the space at which it wraps a line, and ends each paragraph with a blank run.
+    has_explicit_spaces = any(run.text == " " for run in reader.objects.runs)
+    for run in reader.objects.runs:
+        run.has_explicit_spaces = has_explicit_spaces
     return reader.objects
 
 
@@ -126,7 +131,9 @@ class _ObjectReader:
         if fill_mode.value:
             self.objects.fills.append(Shape(box, color))
 
-    def _get_straight_edges(self, handle: pdfium_c.FPDF_PAGEOBJECT, transform: pdfium.PdfMatrix) -> list[Box] | None:
+    def _get_straight_edges(
+        self, handle: pdfium_c.FPDF_PAGEOBJECT, transform: pdfium.PdfMatrix
+    ) -> list[Box] | None:
         """Return the path's edges, or None if one is curved or diagonal."""
         matrix = self._get_matrix(handle).multiply(transform)
         x, y = self._bounds[:2]

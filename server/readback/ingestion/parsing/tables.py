@@ -4,15 +4,14 @@ from dataclasses import dataclass, field
 from itertools import pairwise, takewhile
 
 from readback.ingestion.parsing.grids import SNAP_TOLERANCE, snap_coordinates
-from readback.ingestion.parsing.lines import BULLETS
 from readback.ingestion.parsing.page_tables import Cell, TableFragment
-from readback.ingestion.parsing.wrapping import CLAUSE_END
+from readback.ingestion.parsing.wrapping import BROKEN_COMPOUND, CLAUSE_END
 
 MAX_HEADER_ROW_COUNT = 5
 MAX_PLAIN_HEADER_LENGTH = 120
 # A longer merged cell is prose: it stays in its first row and column.
 MAX_REPEATED_CELL_LENGTH = 160
-MIN_SPLIT_CELL_LENGTH = 30
+MIN_SPLIT_CELL_LENGTH = 60
 
 Row = list[Cell]
 Column = tuple[float, float]
@@ -39,9 +38,10 @@ class Table:
             return False
         repeated_count = _count_repeated_rows(self.rows, fragment.rows)
         rows = fragment.rows[repeated_count:]
-        if rows and len(rows[0]) > 1 and _is_white_row(rows[0]):
+        if not repeated_count and len(_get_texts(rows[0])) > 1 and _is_white_row(rows[0]):
             return False
-        if rows and _is_split_row(self.rows[-1], rows[0]):
+        # A row that fills a whole page stays a row of its own, so that its page is known.
+        if len(rows) > 1 and _is_split_row(self.rows[-1], rows[0]):
             _merge_split_row(self.rows[-1], rows[0])
             rows = rows[1:]
         self.page_breaks.append(len(self.rows))
@@ -50,13 +50,19 @@ class Table:
 
     def count_header_rows(self) -> int:
         candidates = self.rows[: min(MAX_HEADER_ROW_COUNT, len(self.rows) - 1)]
-        count = len(list(takewhile(_is_white_row, candidates))) or len(
-            list(takewhile(_is_bold_row, candidates))
-        )
-        if count:
-            return count
-        has_style = any(cell.is_bold or cell.is_white for row in self.rows for cell in row)
-        return int(bool(candidates) and not has_style and _is_plain_header(self.rows[0]))
+        header = list(takewhile(_is_white_row, candidates)) or list(takewhile(_is_bold_row, candidates))
+        if not header and candidates and _is_plain_header(candidates[0]):
+            header = list(takewhile(lambda row: _shares_cell(row, candidates[0]), candidates))
+        if len(header) == 1 < len(candidates) and len(_get_texts(header[0])) == 1 < len(
+            _get_texts(candidates[1])
+        ):
+            # The first row is the table's title.
+            return 1 + _is_plain_header(candidates[1])
+        # A full-width row after the column headings is the title of the first group of rows.
+        for index, (row, next_row) in enumerate(pairwise(header), start=1):
+            if len(_get_texts(row)) > 1 and len(_get_texts(next_row)) == 1:
+                return index
+        return len(header)
 
     def format_rows(self) -> list[list[str]]:
         """Return one text per row and column. A merged cell's text is repeated wherever it applies."""
@@ -92,8 +98,14 @@ def _is_bold_row(row: Row) -> bool:
 
 
 def _is_plain_header(row: Row) -> bool:
-    texts = _get_texts(row)
-    return all(len(text) <= MAX_PLAIN_HEADER_LENGTH and not text[0].islower() for text in texts)
+    """Return whether an unstyled first row reads as column headings. A styled first cell labels its row."""
+    if row[0].is_bold or row[0].is_white:
+        return False
+    return all(len(text) <= MAX_PLAIN_HEADER_LENGTH and not text[0].islower() for text in _get_texts(row))
+
+
+def _shares_cell(row: Row, other_row: Row) -> bool:
+    return any(cell.text and cell in other_row for cell in row)
 
 
 def _count_repeated_rows(rows: list[Row], next_rows: list[Row]) -> int:
@@ -119,14 +131,15 @@ def _find_borders(rows: list[Row]) -> list[float]:
 
 def _is_split_row(row: Row, next_row: Row) -> bool:
     """Return whether `next_row` is the rest of `row`, which a page break has cut."""
-    if len(row) != len(next_row) or not row[0].text:
+    if len(row) != len(next_row):
         return False
     pairs = [(cell, rest) for cell, rest in zip(row, next_row, strict=True) if rest.text]
-    if any(len(cell.text) < MIN_SPLIT_CELL_LENGTH for cell, _ in pairs):
-        return False
-    if next_row[0].text:
-        return _is_mid_sentence(row[0], next_row[0])
-    return any(_is_mid_sentence(cell, rest) or rest.text[0] in BULLETS for cell, rest in pairs)
+    is_cut = [bool(cell.text) and _is_mid_sentence(cell, rest) for cell, rest in pairs]
+    if not all(cell.is_filled for cell, _ in pairs):
+        return all(is_cut) and bool(row[0].text) and not next_row[0].text
+    if len(pairs) < len(_get_texts(row)):
+        return any(is_cut) or not next_row[0].text
+    return all(is_cut) and all(len(cell.text) >= MIN_SPLIT_CELL_LENGTH for cell, _ in pairs)
 
 
 def _is_mid_sentence(cell: Cell, rest: Cell) -> bool:
@@ -136,7 +149,13 @@ def _is_mid_sentence(cell: Cell, rest: Cell) -> bool:
 def _merge_split_row(row: Row, next_row: Row) -> None:
     for cell, rest in zip(row, next_row, strict=True):
         if rest.text:
-            cell.text += (" " if _is_mid_sentence(cell, rest) else "\n") + rest.text
+            cell.text += _get_cell_separator(cell, rest) + rest.text
+
+
+def _get_cell_separator(cell: Cell, rest: Cell) -> str:
+    if not _is_mid_sentence(cell, rest):
+        return "\n"
+    return "" if BROKEN_COMPOUND.search(cell.text) else " "
 
 
 def _covers(cell: Cell, column: Column) -> bool:

@@ -5,7 +5,6 @@ from collections.abc import Sequence
 from itertools import pairwise
 
 from readback.ingestion.parsing.lines import PLAIN_MARKER, Line
-from readback.ingestion.parsing.style import LINK_BLUE
 
 # Ratios to the font size.
 MAX_LINE_PITCH_RATIO = 1.48
@@ -14,10 +13,12 @@ MAX_JUSTIFIED_GAP_RATIO = 1.0
 
 INDENT_TOLERANCE = 4.0
 FONT_SIZE_TOLERANCE = 0.7
+JUSTIFICATION_TOLERANCE = 1.5
 CLAUSE_END = re.compile(r"(?:[.:;!?\]][’”)]?|; (?:and|or))$")
+DANGLING_WORD = re.compile(r" (?:the|an|any|of|to|in|for|with|by|than)$")
 BROKEN_COMPOUND = re.compile(r"\S[-–]$")
 CONJUNCTION = re.compile(r"(?:and|or)[ /]")
-BROKEN_URL = re.compile(r"(?:https?://|www\.)\S+$")
+CUT_WORD = re.compile(r"[\w%=][a-z\d_%/.]|[/_]\S|\.[a-z]")
 
 
 def is_wrapped(previous: Line, line: Line) -> bool:
@@ -25,7 +26,7 @@ def is_wrapped(previous: Line, line: Line) -> bool:
     if line.page != previous.page:
         return _is_wrapped_across_pages(previous, line)
     if line.baseline - previous.baseline > MAX_LINE_PITCH_RATIO * max(line.size, previous.size):
-        return False
+        return _is_stray_break(previous, line)
     if line.markers:
         return _is_false_marker(previous, line)
     if _starts_with_marker(line) and CLAUSE_END.search(previous.text):
@@ -34,12 +35,14 @@ def is_wrapped(previous: Line, line: Line) -> bool:
 
 
 def get_separator(previous: Line, line: Line) -> str:
-    """Return what stands between two lines of one paragraph. EASA's books break no word with an added hyphen."""
+    """Return what stands between two lines of a paragraph. EASA's books add no hyphen to break a word."""
     if previous.has_trailing_space:
         return " "
     if BROKEN_COMPOUND.search(previous.text) and not CONJUNCTION.match(line.text):
         return ""
-    return "" if previous.color == line.color == LINK_BLUE and BROKEN_URL.search(previous.text) else " "
+    # A URL, or a word in a narrow table cell, is cut wherever the line ends.
+    is_cut = previous.has_trailing_space is False and CUT_WORD.fullmatch(previous.text[-1] + line.text[0])
+    return "" if is_cut else " "
 
 
 def join_lines(lines: Sequence[Line]) -> str:
@@ -58,8 +61,21 @@ def _is_wrapped_across_pages(previous: Line, line: Line) -> bool:
     if _is_mid_sentence(previous, line):
         return True
     is_aligned = previous.x - INDENT_TOLERANCE <= line.x <= previous.text_x + INDENT_TOLERANCE
-    is_new_clause = CLAUSE_END.search(previous.text) and not line.text[0].islower()
+    # Only a wrapped line is justified to the margin.
+    is_justified = abs(previous.right_margin - previous.box.right) < JUSTIFICATION_TOLERANCE
+    is_new_clause = CLAUSE_END.search(previous.text) and (_starts_with_marker(line) or not is_justified)
     return is_aligned and line.is_bold == previous.is_bold and not is_new_clause and _is_full(previous, line)
+
+
+def _is_stray_break(previous: Line, line: Line) -> bool:
+    """The source text has a few paragraph breaks in mid-sentence."""
+    return (
+        DANGLING_WORD.search(previous.text) is not None
+        and not line.markers
+        and (line.text[0].islower() or line.text[0].isdigit())
+        and not _starts_with_marker(line)
+        and abs(line.x - previous.text_x) < INDENT_TOLERANCE
+    )
 
 
 def _is_false_marker(previous: Line, line: Line) -> bool:
