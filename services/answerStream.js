@@ -31,6 +31,8 @@ export function streamAnswer({ conversationId, requestId, question, onToken, onC
     // The defaults wait before the POST and repeat it every 5 s.
     pollingInterval: 0,
     timeoutBeforeConnection: 0,
+    // The server's line ending. Detection warns whenever the headers arrive before the first event.
+    lineEndingCharacter: '\r\n',
   });
   let timer;
 

@@ -46,13 +46,18 @@ export function createQueryCache(userId, isSessionActive) {
     // Writes are throttled, so one can fall due after the session's cache was deleted.
     setItem: async (key, value) => isSessionActive() && AsyncStorage.setItem(key, value),
   };
+  const client = new QueryClient({
+    defaultOptions: {
+      queries: { staleTime: DEFAULT_STALE_TIME_MS, gcTime: Infinity, retry: shouldRetry },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
   return {
-    client: new QueryClient({
-      defaultOptions: {
-        queries: { staleTime: DEFAULT_STALE_TIME_MS, gcTime: Infinity, retry: shouldRetry },
-        mutations: { networkMode: 'always', gcTime: 0 },
-      },
-    }),
+    client,
+    // Stored data shows at once, but it may have changed while the app was closed.
+    onSuccess: () => {
+      client.invalidateQueries();
+    },
     persistOptions: {
       persister: createAsyncStoragePersister({
         storage: userId ? storage : null,

@@ -42,10 +42,10 @@ export const tones = {
   accent: { color: colors.accent, backgroundColor: '#2F3A5C' },
   rule: { color: colors.rule, backgroundColor: '#263A54' },
   cs: { color: colors.cs, backgroundColor: '#243D4E' },
-  amc: { color: colors.amc, backgroundColor: '#3B3A3C' },
+  amc: { color: colors.amc, backgroundColor: '#3A3329' },
   gm: { color: colors.gm, backgroundColor: '#223F47' },
   success: { color: colors.success, backgroundColor: '#223F47' },
-  warning: { color: colors.warning, backgroundColor: '#3B3A3C' },
+  warning: { color: colors.warning, backgroundColor: '#3A3329' },
   danger: { color: colors.danger, backgroundColor: '#403546' },
   future: { color: colors.futureText, backgroundColor: '#3A3754' },
 };

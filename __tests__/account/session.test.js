@@ -14,8 +14,10 @@ import {
 } from '../support';
 
 async function expireSession(account) {
-  await account.api.post('/auth/sign-out');
+  setAirplaneMode(true);
   await restartApp();
+  await account.api.post('/auth/sign-out');
+  setAirplaneMode(false);
   await screen.findByText('Your session expired');
 }
 

@@ -14,7 +14,7 @@ import {
   setFaults,
 } from '../support';
 import {
-  FDP_CHIP,
+  findFdpChip,
   FDP_QUESTION,
   QUESTION_REQUEST,
   askFollowUp,
@@ -40,13 +40,13 @@ describe('a cited answer', () => {
 
     await askQuestion(FDP_QUESTION);
 
-    expect(await screen.findByRole('button', { name: FDP_CHIP })).toBeOnTheScreen();
+    expect(await findFdpChip()).toBeOnTheScreen();
   });
 
   it('acceptance check 3: opens the Reader at the cited document and page', async () => {
     const { citation } = await openFdpAnswer();
 
-    await pressButton(FDP_CHIP);
+    fireEvent.press(await findFdpChip());
 
     expect(await screen.findByRole('heading', { name: 'Part-ORO' })).toBeOnTheScreen();
     expect(await screen.findByText(new RegExp(`^${citation.page} / \\d+$`))).toBeOnTheScreen();
@@ -230,7 +230,7 @@ describe('a conversation', () => {
     await askFollowUp('Best pizza in Rome?');
 
     await screen.findByText('No supporting rule found');
-    expect(screen.getByRole('button', { name: FDP_CHIP })).toBeOnTheScreen();
+    expect(await findFdpChip()).toBeOnTheScreen();
     expect((await account.api.get('/conversations')).data).toHaveLength(1);
   });
 

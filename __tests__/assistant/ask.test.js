@@ -11,7 +11,7 @@ import {
   setAirplaneMode,
   typeInto,
 } from '../support';
-import { FDP_CHIP, FDP_QUESTION, askQuestion, waitForAnswer } from './questions';
+import { findFdpChip, FDP_QUESTION, askQuestion, waitForAnswer } from './questions';
 
 async function createAccountWithQuestions(questions) {
   const account = await createAccount();
@@ -83,7 +83,7 @@ describe('question box', () => {
 
     await pressButton(/maximum daily FDP/);
 
-    expect(await screen.findByRole('button', { name: FDP_CHIP })).toBeOnTheScreen();
+    expect(await findFdpChip()).toBeOnTheScreen();
   });
 });
 
@@ -193,6 +193,6 @@ describe('conversation list', () => {
 
     await pressButton(/maximum daily FDP/);
 
-    expect(await screen.findByRole('button', { name: FDP_CHIP })).toBeOnTheScreen();
+    expect(await findFdpChip()).toBeOnTheScreen();
   });
 });

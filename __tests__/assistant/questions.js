@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { pressButton, typeInto } from '../support';
 
 export const FDP_QUESTION = 'What is the maximum daily FDP?';
-export const FDP_CHIP = /Part-ORO · ORO\.FTL\.205.* · p\.\s\d+/;
+const FDP_CHIP = /Part-ORO · ORO\.FTL\.205.* · p\.\s\d+/;
 export const QUESTION_REQUEST = /^POST \/conversations\/.+\/messages/;
 
 export async function askQuestion(text) {
@@ -16,6 +16,9 @@ export async function askFollowUp(text) {
   await typeInto('Follow-up question', text);
   await pressButton('Send');
 }
+
+export const findFdpChip = async () =>
+  (await screen.findAllByRole('button', { name: FDP_CHIP }))[0];
 
 export const waitForAnswer = () => screen.findByRole('button', { name: 'Copy answer' });
 

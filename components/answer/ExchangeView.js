@@ -5,10 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { getErrorMessage } from '../../utils/errors';
 import { colors, radii, spacing } from '../../utils/theme';
 import { QuestionLimitBanner } from '../ask';
+import { Button } from '../buttons';
 import { Card } from '../cards';
 import { AppText, EmptyState, ErrorState, ListSkeleton } from '../common';
 import { AnswerActions } from './AnswerActions';
 import { AnswerQuotes } from './AnswerQuotes';
+
+const PENDING_LABEL = 'Finding the rule';
 
 /** A question and its answer, in any state. `onRetry` is absent when no retry is possible. */
 export const ExchangeView = memo(function ExchangeView({ exchange, onRetry }) {
@@ -29,7 +32,14 @@ function Answer({ exchange, onRetry }) {
 
   switch (exchange.status) {
     case 'pending':
-      return <ListSkeleton variant="text" count={1} label="Finding the rule" />;
+      return (
+        <>
+          <ListSkeleton variant="text" count={1} label={PENDING_LABEL} />
+          <AppText aria-hidden variant="caption" color="textMuted" style={styles.centered}>
+            {PENDING_LABEL}…
+          </AppText>
+        </>
+      );
     case 'streaming':
       return (
         <>
@@ -78,22 +88,18 @@ function Answer({ exchange, onRetry }) {
 }
 
 function NoSource({ missingPart, onSearch }) {
+  const advice = missingPart
+    ? `This looks like a question for ${missingPart}, which is not in this library. Check EASA’s own publication.`
+    : 'Name the kind of operation, licence or approval, or search the library.';
   return (
-    <EmptyState
-      icon="reader-outline"
-      title="No supporting rule found"
-      message={
-        missingPart
-          ? `This looks like a question for ${missingPart}, which is not in this library. Check EASA’s own publication.`
-          : 'Name the kind of operation, licence or approval, or search the library.'
-      }
-      actionLabel="Search the library"
-      actionIcon="search"
-      onAction={onSearch}
-    >
-      <AppText variant="caption" color="warning" style={styles.caveat}>
-        This does not mean that it is allowed, or that no rule applies.
+    <EmptyState icon="reader-outline" title="No supporting rule found">
+      <AppText color="textSecondary" style={styles.centered}>
+        That does not mean that it is allowed, or that no rule applies.
       </AppText>
+      <AppText variant="caption" color="textMuted" style={styles.centered}>
+        {advice}
+      </AppText>
+      <Button variant="secondary" icon="search" label="Search the library" onPress={onSearch} />
     </EmptyState>
   );
 }
@@ -109,5 +115,5 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: spacing.xs,
     backgroundColor: colors.userBubble,
   },
-  caveat: { textAlign: 'center' },
+  centered: { textAlign: 'center' },
 });

@@ -1,7 +1,7 @@
 import { Fragment, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { OMISSION_MARK, getApplicability, getBaseDepth, hasOmission } from '../../utils/blocks';
+import { getApplicability, getBaseDepth, hasOmission } from '../../utils/blocks';
 import { formatCount } from '../../utils/text';
 import { colors, layout, radii, sizes, spacing } from '../../utils/theme';
 import { BlockView } from '../blocks';
@@ -41,22 +41,12 @@ export function QuoteBlocks({ blocks, onLinkPress, onOpenPage }) {
       previousBlock.isCollapsed === block.isCollapsed &&
       getApplicability(previousBlock)?.label === getApplicability(block)?.label;
     return (
-      <Fragment key={block.index}>
-        {hasOmission(previousBlock, block) && (
-          <AppText
-            variant="caption"
-            color="textMuted"
-            aria-label="Text left out"
-            style={styles.omission}
-          >
-            {OMISSION_MARK}
-          </AppText>
-        )}
-        <BlockView
-          isDateHidden={isDateRepeated}
-          {...{ block, baseDepth, onLinkPress, onOpenPage }}
-        />
-      </Fragment>
+      <BlockView
+        key={block.index}
+        isDateHidden={isDateRepeated}
+        isAfterOmission={hasOmission(previousBlock, block)}
+        {...{ block, baseDepth, onLinkPress, onOpenPage }}
+      />
     );
   }
 
@@ -94,7 +84,6 @@ function ExpandButton({ label, isExpanded, onPress }) {
 
 const styles = StyleSheet.create({
   blocks: { gap: spacing.sm },
-  omission: { marginVertical: -spacing.xs },
   expandButton: {
     ...layout.row,
     justifyContent: 'center',

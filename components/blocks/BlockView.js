@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useWindowLayout } from '../../hooks/useWindowLayout';
-import { getApplicability } from '../../utils/blocks';
+import { OMISSION_MARK, getApplicability } from '../../utils/blocks';
 import { colors, layout, radii, spacing, typography } from '../../utils/theme';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
@@ -35,6 +35,7 @@ export const BlockView = memo(function BlockView({
   textScale = 1,
   isMarked = false,
   isDateHidden = false,
+  isAfterOmission = false,
   onLinkPress,
   onOpenPage,
 }) {
@@ -45,6 +46,11 @@ export const BlockView = memo(function BlockView({
   return (
     <View style={[styles.block, { paddingLeft: Math.max(level, 0) * INDENT_WIDTH }]}>
       {isMarked && <View testID="marked-block" style={styles.mark} />}
+      {isAfterOmission && (
+        <AppText variant="caption" color="textMuted" aria-label="Text left out">
+          {OMISSION_MARK}
+        </AppText>
+      )}
       {applicability && !isDateHidden && (
         <Badge label={applicability.label} tone={tone} icon="time-outline" style={styles.date} />
       )}
