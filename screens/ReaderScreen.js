@@ -1,9 +1,30 @@
-import { FlatBar, Screen } from '../components/common';
+import { useEffect } from 'react';
 
-export function ReaderScreen() {
+import { Screen } from '../components/common';
+import { DocumentReader, ReaderPlaceholder } from '../components/reader';
+import { useOpenRevision } from '../hooks/useOpenRevision';
+
+export function ReaderScreen({ navigation, route: { params } }) {
+  const { content, ...loadState } = useOpenRevision(params.documentId, params.revisionId);
+  const { document, retry } = loadState;
+
+  useEffect(() => {
+    if (document) navigation.setOptions({ title: document.code });
+  }, [navigation, document]);
+
   return (
     <Screen>
-      <FlatBar title="Reader" />
+      {content ? (
+        <DocumentReader
+          key={content.revision.id}
+          document={document}
+          content={content}
+          params={params}
+          onDownloadAgain={retry}
+        />
+      ) : (
+        <ReaderPlaceholder {...loadState} params={params} />
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,47 @@
+import { memo } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+
+import { findRanges } from '../../utils/plainMatching';
+import { colors, layout, spacing } from '../../utils/theme';
+import { BlockView } from '../blocks';
+import { AppText } from '../common';
+
+/** Returns the act that last amended a block, where it differs from that of the text above. */
+function findOwnSourceAct({ section, block, blockIndex }) {
+  const previousAct = section.blocks[blockIndex - 1]?.sourceAct ?? section.sourceAct;
+  return block.sourceAct === previousAct ? null : block.sourceAct;
+}
+
+export const BlockRow = memo(function BlockRow({
+  row,
+  pattern,
+  isSelected,
+  onSelect,
+  ...viewProps
+}) {
+  const { block } = row;
+  const sourceAct = findOwnSourceAct(row);
+
+  return (
+    // Not one accessible element, so that a screen reader reaches the links and the table cells.
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={() => onSelect(row)}
+      style={[layout.content, styles.row, isSelected && styles.selectedRow]}
+    >
+      {Boolean(sourceAct) && (
+        <AppText variant="footnote" color="textMuted" style={styles.sourceAct}>
+          {sourceAct}
+        </AppText>
+      )}
+      <BlockView block={{ ...block, highlights: findRanges(block.text, pattern) }} {...viewProps} />
+    </Pressable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.xl, paddingVertical: 6, cursor: 'auto' },
+  selectedRow: { backgroundColor: colors.surfaceRaised },
+  sourceAct: { marginBottom: spacing.xs, textAlign: 'right' },
+});

@@ -1,0 +1,77 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import {
+  createPhrasePattern,
+  cutSnippet,
+  findBlockPage,
+  getBlockText,
+  getHeadingText,
+} from '../utils/plainMatching';
+import { getRowPosition } from '../utils/readerPositions';
+
+const TYPING_DELAY_MS = 200;
+const SNIPPET_LENGTHS = { lengthBefore: 24, lengthAfter: 120 };
+const NO_RESULT = { pattern: null, matches: [], matchIndex: 0 };
+
+const getRowText = ({ block, section }) => (block ? getBlockText(block) : getHeadingText(section));
+
+function findMatches(rows, pattern) {
+  const matches = [];
+  rows.forEach((row, rowIndex) => {
+    const textIndex = getRowText(row).search(pattern);
+    if (textIndex >= 0) matches.push({ rowIndex, textIndex });
+  });
+  return matches;
+}
+
+/** Finds a phrase in the open revision. A match is a heading, a paragraph or a page of a table. */
+export function useFind(content, { position, jumpTo }) {
+  const [query, setQuery] = useState(null);
+  const [result, setResult] = useState(NO_RESULT);
+  const { pattern, matches, matchIndex } = result;
+
+  function showResult(nextResult) {
+    setResult(nextResult);
+    const match = nextResult.matches[nextResult.matchIndex];
+    if (!match) return;
+    const { block, page } = content.rows[match.rowIndex];
+    const matchPage = block ? findBlockPage(block, match.textIndex) : page;
+    jumpTo({ ...getRowPosition(content, match.rowIndex, matchPage), isMarked: true });
+  }
+
+  const runQuery = useEffectEvent(() => {
+    const nextPattern = createPhrasePattern(query);
+    const nextMatches = nextPattern ? findMatches(content.rows, nextPattern) : [];
+    const nextIndex = nextMatches.findIndex(({ rowIndex }) => rowIndex >= position.rowIndex);
+    showResult({ pattern: nextPattern, matches: nextMatches, matchIndex: Math.max(nextIndex, 0) });
+  });
+
+  useEffect(() => {
+    if (query === null) return undefined;
+    const timer = setTimeout(() => runQuery(), TYPING_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [query]);
+
+  const step = (offset) =>
+    showResult({ ...result, matchIndex: (matchIndex + offset + matches.length) % matches.length });
+  const match = matches[matchIndex];
+
+  return {
+    isOpen: query !== null,
+    query,
+    pattern,
+    matchIndex,
+    matchCount: matches.length,
+    snippet:
+      match &&
+      cutSnippet(getRowText(content.rows[match.rowIndex]), match.textIndex, SNIPPET_LENGTHS),
+    setQuery,
+    open: () => setQuery((currentQuery) => currentQuery ?? ''),
+    close() {
+      setQuery(null);
+      setResult(NO_RESULT);
+    },
+    showNext: () => step(1),
+    showPrevious: () => step(-1),
+  };
+}
