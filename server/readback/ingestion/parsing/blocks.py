@@ -128,7 +128,7 @@ class _BlockBuilder:
             block.kind, block.depth = "heading", self._child_depth
             return
         block.kind = "heading" if _is_subheading(lines, block.text) else "paragraph"
-        if marker or not _is_centered(lines[0]):
+        if marker or block.kind == "paragraph" or not _is_centered(lines[0]):
             block.marker = marker.text if marker else ""
             block.depth = self._push_indent(marker.x if marker else lines[0].x)
             self._child_depth = block.depth + bool(marker)

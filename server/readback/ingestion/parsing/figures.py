@@ -19,21 +19,26 @@ class Figure:
 
 
 def extract_figures(
-    drawings: list[Box], runs: list[TextRun], page: int
+    drawings: list[Box], table_boxes: list[Box], runs: list[TextRun], page: int
 ) -> tuple[list[Figure], list[TextRun]]:
-    """Return the figures, and the runs that are not their labels. Labels make no sense without the picture."""
-    figures = []
-    prose_runs = [run for run in runs if _is_prose(run) or _is_caption(run, drawings)] if drawings else []
-    for box in _cluster_drawings(drawings, prose_runs):
-        if not is_figure_sized(box):
-            continue
+    """Return the figures, and the runs other than their labels, which make no sense without the picture."""
+    if not drawings:
+        return [], runs
+    figures = [
+        Figure(table_box, page)
+        for table_box in table_boxes
+        if any(_is_figure_sized(box) and table_box.contains(*box.center) for box in drawings)
+    ]
+    drawings = [box for box in drawings if not any(table.contains(*box.center) for table in table_boxes)]
+    prose_runs = [run for run in runs if _is_prose(run) or _is_caption(run, drawings)]
+    for box in filter(_is_figure_sized, _cluster_drawings(drawings, prose_runs)):
         figures.append(Figure(box, page))
         if not any(box.contains(*run.box.center) for run in prose_runs):
             runs = [run for run in runs if not box.contains(*run.box.center)]
     return figures, runs
 
 
-def is_figure_sized(box: Box) -> bool:
+def _is_figure_sized(box: Box) -> bool:
     return box.width >= MIN_FIGURE_WIDTH and box.height >= MIN_FIGURE_HEIGHT
 
 

@@ -1,12 +1,14 @@
 """Finds the cells of ruled tables from a page's horizontal and vertical lines."""
 
 from bisect import bisect_right
+from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
-from itertools import product
+from itertools import pairwise, product
 from typing import NamedTuple
 
 from readback.ingestion.parsing.geometry import Box
+from readback.ingestion.parsing.page_objects import Shape
 
 # Word draws one border as many pieces, each up to this far from the next or from the border's axis.
 SNAP_TOLERANCE = 2.6
@@ -70,6 +72,19 @@ def find_grids(rulings: Sequence[Box]) -> list[Grid]:
     grids = [_build_grid(*component) for component in _group_connected(horizontals, verticals)]
     grids = [grid for grid in grids if len(grid.xs) > 2 and len(grid.ys) > 1]
     return sorted(grids, key=lambda grid: grid.box.width * grid.box.height)
+
+
+def find_fill_borders(fills: Sequence[Shape]) -> list[Box]:
+    """Return the lines at which a fill meets one of another colour below it. Such a border may be undrawn."""
+    columns: dict[tuple[int, int], list[Shape]] = defaultdict(list)
+    for fill in sorted(fills, key=lambda fill: fill.box.top):
+        columns[round(fill.box.left), round(fill.box.right)].append(fill)
+    return [
+        lower.box._replace(top=upper.box.bottom, bottom=lower.box.top)
+        for column in columns.values()
+        for upper, lower in pairwise(column)
+        if upper.color != lower.color and abs(lower.box.top - upper.box.bottom) <= MAX_PIECE_GAP
+    ]
 
 
 def snap_coordinates(coordinates: Iterable[float]) -> list[float]:

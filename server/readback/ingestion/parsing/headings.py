@@ -8,7 +8,7 @@ from dataclasses import dataclass, field
 from readback.ingestion.parsing.lines import Line
 from readback.ingestion.parsing.page_layout import Item
 from readback.ingestion.parsing.pdf_reader import OutlineEntry
-from readback.ingestion.parsing.style import MIN_HEADING_FONT_SIZE, get_band_kind
+from readback.ingestion.parsing.style import MIN_HEADING_FONT_SIZE, is_title_color
 from readback.ingestion.parsing.wrapping import MAX_LINE_PITCH_RATIO, join_lines
 from readback.library.blocks import SectionKind
 
@@ -108,8 +108,7 @@ def _split_at_styles(heading: Heading, has_outline: bool) -> list[Heading]:
 
 
 def _is_heading_line(line: Line) -> bool:
-    """Titles without a band are large and in one of the band colours."""
-    return bool(line.band_kind or (line.size >= MIN_HEADING_FONT_SIZE and get_band_kind(line.color)))
+    return bool(line.band_kind or (line.size >= MIN_HEADING_FONT_SIZE and is_title_color(line.color)))
 
 
 def _find_heading_end(items: Sequence[Item], start: int) -> int:

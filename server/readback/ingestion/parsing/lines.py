@@ -22,10 +22,15 @@ MIN_FORMULA_CHARACTER_SHARE = 0.6
 
 BULLETS = "—–−\\-•·▪■●○◦➢►"
 POINT_LABEL = r"(?:\d{1,3}[a-z]{0,2}|[a-zA-Z]{1,2}\d?|[ivxl]{1,7}[a-z]?|[IVXL]{1,6})"
+# The start of "2.5.1" or "A.1.2": a repetition count for the last group must follow.
+SECTION_NUMBER = r"(?:[A-Z]\.?)?\d{1,2}[a-zA-Z]?(?:\.\d{1,2})"
 # A marker that needs no tab after it to be recognised at the start of a paragraph.
-PLAIN_MARKER = re.compile(rf"\((?:\d{{1,3}}[a-z]?|[a-z]{{1,2}}|[A-Z]|[ivxl]+)\)|\d{{1,2}}\.|[{BULLETS}]")
+PLAIN_MARKER = re.compile(
+    rf"\((?:\d{{1,3}}[a-z]?|[a-z]{{1,2}}|[A-Z]|[ivxl]+)\)|\d{{1,2}}\.|[{BULLETS}]"
+    rf"|{SECTION_NUMBER}+\.|{SECTION_NUMBER}{{2,}}"
+)
 TABBED_MARKER = re.compile(
-    rf"\(?{POINT_LABEL}\)\.?|{POINT_LABEL}\.|\(?(?:[A-Z]\.?)?\d{{1,3}}(?:\.\d{{1,3}})*[a-z]?\.?\)?|[{BULLETS}o]"
+    rf"\(?{POINT_LABEL}\)\.?|{POINT_LABEL}\.|\(?{SECTION_NUMBER}+[a-z]?\.?\)?|[A-Z]?\.?\d{{1,3}}|[{BULLETS}o]"
 )
 
 

@@ -5,10 +5,11 @@ from dataclasses import dataclass
 from statistics import median
 
 from readback.ingestion.parsing.characters import SUPERSCRIPT_DIGITS
+from readback.ingestion.parsing.columns import unwrap_unruled_cells
 from readback.ingestion.parsing.edition import Footer, parse_footer
-from readback.ingestion.parsing.figures import Figure, extract_figures, is_figure_sized
+from readback.ingestion.parsing.figures import Figure, extract_figures
 from readback.ingestion.parsing.geometry import Box
-from readback.ingestion.parsing.grids import find_grids
+from readback.ingestion.parsing.grids import find_fill_borders, find_grids
 from readback.ingestion.parsing.lines import Line, build_lines
 from readback.ingestion.parsing.page_objects import PageObjects, Shape, TextRun
 from readback.ingestion.parsing.page_tables import TableFragment, extract_table
@@ -74,18 +75,15 @@ def analyze_page(objects: PageObjects, page: int) -> PageLayout:
     footnote_lines = build_lines([run for run in runs if run.baseline > footnote_top])
     runs = [run for run in runs if run.baseline <= footnote_top]
 
-    grids = find_grids([shape.box for shape in rulings if shape.color != LINK_BLUE])
-    free_drawings = [box for box in drawings if not any(grid.box.contains(*box.center) for grid in grids)]
-    figures, runs = extract_figures(free_drawings, runs, page)
-    items: list[Item] = [*figures]
-    for grid in grids:
+    tables = []
+    borders = [shape.box for shape in rulings if shape.color != LINK_BLUE] + find_fill_borders(objects.fills)
+    for grid in find_grids(borders):
         table, runs = extract_table(grid, runs, page)
-        if table:
-            items.append(table)
-            if any(grid.box.contains(*figure.center) for figure in filter(is_figure_sized, drawings)):
-                items.append(Figure(grid.box, page))
+        tables += [table] if table else []
+    figures, runs = extract_figures(drawings, [table.box for table in tables], runs, page)
+    items: list[Item] = [*tables, *figures]
 
-    lines = build_lines([run for run in runs if not run.direction])
+    lines = build_lines(unwrap_unruled_cells([run for run in runs if not run.direction]))
     for line in (*lines, *footnote_lines):
         line.page = page
         line.right_margin = objects.width - PAGE_MARGIN

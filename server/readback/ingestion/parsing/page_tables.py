@@ -97,13 +97,13 @@ def _build_cell(grid: Grid, span: CellSpan, runs: list[TextRun]) -> Cell:
 
 
 def _distribute_points(cell: Cell, grid: Grid, span: CellSpan) -> list[Cell]:
-    """Return the cell for each row of `span`: its own point if it lists one per row, or else all of it."""
+    """Return the cell of each row of `span`: one point each if a lead-in has one per row, or else all of it."""
     ranges = list(pairwise(grid.ys[span.first_row : span.last_row + 2]))
     lines_by_row = [[line for line in cell.lines if top <= line.baseline < bottom] for top, bottom in ranges]
     if (
         len(ranges) > 1
         and all(sum(bool(line.markers) for line in lines) == 1 for lines in lines_by_row)
-        and all(lines[0].markers for lines in lines_by_row[1:])
+        and all(bool(lines[0].markers) == (index > 0) for index, lines in enumerate(lines_by_row))
     ):
         return [_slice_cell(cell, top, bottom) for top, bottom in ranges]
     return [cell] * len(ranges)

@@ -8,9 +8,9 @@ from readback.ingestion.parsing.page_tables import Cell, TableFragment
 from readback.ingestion.parsing.wrapping import BROKEN_COMPOUND, CLAUSE_END
 
 MAX_HEADER_ROW_COUNT = 5
-MAX_PLAIN_HEADER_LENGTH = 120
+MAX_HEADER_CELL_LENGTH = 160
 # A longer merged cell is prose: it stays in its first row and column.
-MAX_REPEATED_CELL_LENGTH = 160
+MAX_REPEATED_CELL_LENGTH = 400
 MIN_SPLIT_CELL_LENGTH = 60
 
 Row = list[Cell]
@@ -67,10 +67,10 @@ class Table:
     def format_rows(self) -> list[list[str]]:
         """Return one text per row and column. A merged cell's text is repeated wherever it applies."""
         columns = _find_columns(self.rows)
-        has_header = self.count_header_rows() > 0
+        header_count = self.count_header_rows()
         seen_cells: set[Cell] = set()
         formatted_rows = []
-        for row in self.rows:
+        for row_index, row in enumerate(self.rows):
             texts = [""] * len(columns)
             for cell in row:
                 is_repeatable = len(cell.text) <= MAX_REPEATED_CELL_LENGTH
@@ -78,8 +78,10 @@ class Table:
                     continue
                 seen_cells.add(cell)
                 indexes = [index for index, column in enumerate(columns) if _covers(cell, column)]
-                is_title = sum(bool(other.text) for other in row) == 1 and indexes[0] == 0
-                for index in indexes if has_header and is_repeatable and not is_title else indexes[:1]:
+                spans_columns = (
+                    header_count and is_repeatable and not _is_label(cell, row, row_index < header_count)
+                )
+                for index in indexes if spans_columns else indexes[:1]:
                     texts[index] = f"{texts[index]} {cell.text}".lstrip()
             formatted_rows.append(texts)
         return formatted_rows
@@ -89,19 +91,26 @@ def _get_texts(row: Row) -> list[str]:
     return [cell.text for cell in row if cell.text]
 
 
+def _is_label(cell: Cell, row: Row, is_header: bool) -> bool:
+    """Return whether `cell` names its row or the rows below. Any other cell holds for each column it covers."""
+    if is_header:
+        return cell is row[0] and len(_get_texts(row)) == 1
+    return cell is row[0] or (cell.is_bold and row[0].is_bold and len(row) == 2)
+
+
 def _is_white_row(row: Row) -> bool:
     return all(cell.is_white for cell in row if cell.text)
 
 
 def _is_bold_row(row: Row) -> bool:
-    return all(cell.is_bold and len(cell.text) <= MAX_REPEATED_CELL_LENGTH for cell in row if cell.text)
+    return all(cell.is_bold and len(cell.text) <= MAX_HEADER_CELL_LENGTH for cell in row if cell.text)
 
 
 def _is_plain_header(row: Row) -> bool:
     """Return whether an unstyled first row reads as column headings. A styled first cell labels its row."""
     if row[0].is_bold or row[0].is_white:
         return False
-    return all(len(text) <= MAX_PLAIN_HEADER_LENGTH and not text[0].islower() for text in _get_texts(row))
+    return all(len(text) <= MAX_HEADER_CELL_LENGTH and not text[0].islower() for text in _get_texts(row))
 
 
 def _shares_cell(row: Row, other_row: Row) -> bool:
