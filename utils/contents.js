@@ -1,11 +1,15 @@
 /** @typedef {import('../services/schema').SectionAnchor} SectionAnchor */
 
 /**
- * Returns the last section that starts on or before `page`.
+ * Returns the first section that starts on `page`, otherwise the one that continues onto it.
  * The server applies the same rule to a note that is written without a `sectionId`.
  */
 export function findSectionAtPage(contents, page) {
-  return contents.findLast((section) => section.page <= page) ?? null;
+  return (
+    contents.find((section) => section.page === page) ??
+    contents.findLast((section) => section.page < page) ??
+    null
+  );
 }
 
 /** @returns {SectionAnchor} */

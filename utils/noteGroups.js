@@ -1,7 +1,7 @@
 const UNKNOWN_DOCUMENT_CODE = 'Document';
 
 export function formatNoteLocation({ section, page }) {
-  return section ? `${section.ref} · page ${page}` : `Page ${page}`;
+  return section ? `${section.ref} · page\u00A0${page}` : `Page ${page}`;
 }
 
 /** Returns `[{ document, notes }]`, in the order of each document's first note. */

@@ -5,10 +5,14 @@ import { countCharacters } from './text';
 export const MAX_NOTE_LENGTH = 5000;
 const PREVIEW_LENGTH = 280;
 const PREVIEW_LINE_COUNT = 6;
+const UNSTORABLE_PATTERN = /^[\0\uD800-\uDFFF]$/;
 
 /** Removes outer whitespace, and the NUL characters and lone surrogates that the server refuses. */
 export function cleanNoteText(text) {
-  return text.replace(/[\0\uD800-\uDFFF]/gu, '').trim();
+  return Array.from(text)
+    .filter((character) => !UNSTORABLE_PATTERN.test(character))
+    .join('')
+    .trim();
 }
 
 export function formatLength(length) {

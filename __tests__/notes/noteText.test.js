@@ -7,7 +7,7 @@ describe('the note form schema', () => {
     createNoteSchema(20).safeParse({ text: 'Text', page: '1', ...fields });
 
   it('removes characters that the server refuses, and keeps emoji', () => {
-    expect(parseNote({ text: ' a\0b\uD83D 🛫\n' }).data.text).toBe('ab 🛫');
+    expect(parseNote({ text: ' a\0b\uD83D c\uDEEB🛫\n' }).data.text).toBe('ab c🛫');
   });
 
   it('counts an emoji as one character', () => {

@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 
-const getDatabaseUrl = () => process.env.TEST_API_DATABASE_URL;
+import { getDatabaseUrl } from '../support/server';
 
 function runSql(sql) {
   const options = [

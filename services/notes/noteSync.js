@@ -68,7 +68,11 @@ async function pullNotes(storage, api, checkpoint) {
   );
 
   if (isFullSync) {
-    for (const { id } of absentRecords) await storage.updateRecord(id, markMissingOnServer);
+    await storage.updateRecords(
+      absentRecords.map(({ id }) => id),
+      (records) =>
+        records.filter(Boolean).map((record) => [record.id, markMissingOnServer(record)]),
+    );
   } else if (
     absentRecords.some(({ server }) => Date.parse(server.updatedAt) > checkpoint.feedTime)
   ) {

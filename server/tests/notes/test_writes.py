@@ -134,15 +134,15 @@ def test_page_selects_the_section(session, revision, add_note):
 
 
 def test_section_id_selects_among_the_sections_of_a_page(session, revision, add_note):
-    section = create_section(session, revision, "ORO.GEN.105", page=12)
-    create_section(session, revision, "ORO.GEN.110", page=12)
+    create_section(session, revision, "ORO.GEN.105", page=12)
+    section = create_section(session, revision, "ORO.GEN.110", page=12)
 
-    assert add_note(sectionId=str(section.id))["section"]["ref"] == "ORO.GEN.105"
+    assert add_note(sectionId=str(section.id))["section"]["ref"] == "ORO.GEN.110"
 
 
 def test_text_edit_keeps_the_section(session, revision, add_note, patch_note):
-    section = create_section(session, revision, "ORO.GEN.105", page=12)
-    create_section(session, revision, "ORO.GEN.110", page=12)
+    create_section(session, revision, "ORO.GEN.105", page=12)
+    section = create_section(session, revision, "ORO.GEN.110", page=12)
     note = add_note(sectionId=str(section.id))
 
     assert patch_note(note, text="Edited").json()["sectionId"] == str(section.id)
