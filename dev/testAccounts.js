@@ -42,4 +42,11 @@ async function findDocument({ api }, code) {
   return (await api.get('/documents')).data.find((document) => document.code === code);
 }
 
-module.exports = { createApiClient, createConversation, createEmail, createTestAccount, findDocument, readCode };
+module.exports = {
+  createApiClient,
+  createConversation,
+  createEmail,
+  createTestAccount,
+  findDocument,
+  readCode,
+};

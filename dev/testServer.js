@@ -51,7 +51,7 @@ async function startTestServer(directory, environment) {
   fs.mkdirSync(directory, { recursive: true });
   const port = await findFreePort();
   const databaseName = `readback_app_test_${process.pid}_${port}`;
-  
+
   const logPath = path.join(directory, LOG_FILE_NAME);
   const log = fs.openSync(logPath, 'w');
 
@@ -92,7 +92,13 @@ function stopTestServer(directory) {
   } catch (error) {
     if (error.code !== 'ESRCH') throw error;
   }
-  execFileSync('dropdb', ['--if-exists', '--force', '--maintenance-db', POSTGRES_URL, state.databaseName]);
+  execFileSync('dropdb', [
+    '--if-exists',
+    '--force',
+    '--maintenance-db',
+    POSTGRES_URL,
+    state.databaseName,
+  ]);
   fs.rmSync(directory, { recursive: true, maxRetries: 3 });
 }
 

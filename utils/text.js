@@ -6,6 +6,9 @@ export function formatCount(count, singular, plural = `${singular}s`) {
 /** Counts Unicode code points, as the server does for its limits and text ranges. */
 export const countCharacters = (text) => Array.from(text).length;
 
+/** Keeps "10 000" on one line, where "000 ft" alone would misread. Text offsets stay valid. */
+export const joinDigitGroups = (text) => text.replace(/(\d) (?=\d{3}\b)/g, '$1\u00A0');
+
 /**
  * Cuts text at the edges of its highlights and links, whose ranges count code points.
  * @returns {{text: string, isHighlighted: boolean, link: object | undefined}[]}

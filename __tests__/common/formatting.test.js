@@ -8,6 +8,7 @@ import {
   isFutureDate,
   isPastDate,
 } from '../../utils/dates';
+import { joinDigitGroups } from '../../utils/text';
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 11, 15, 0) }));
 afterEach(() => jest.useRealTimers());
@@ -30,6 +31,10 @@ it('keeps markers, indentation, omissions and dates in copied text', () => {
   expect(formatBlocks(blocks)).toBe(
     '(a) The limit is:\n  […]\n  (2) 900 hours. [Applies from 27 March 2028]',
   );
+});
+
+it('keeps the digit groups of a number on one line', () => {
+  expect(joinDigitGroups('3 050 m in 28 days of 2027')).toBe('3\u00A0050 m in 28 days of 2027');
 });
 
 it('reads a date without a time as that local day', () => {

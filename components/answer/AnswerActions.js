@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
+import { AccessibilityInfo } from 'react-native';
 
 import { reportStorageFailure, useAddNote } from '../../hooks/useNotes';
 import { useSharing } from '../../hooks/useSharing';
-import { showToast } from '../../stores/toastStore';
 import { formatExchange } from '../../utils/exchanges';
 import { Chip, ChipRow } from '../buttons';
+
+const SAVED_LABEL = 'Saved in Notes';
 
 export function AnswerActions({ exchange }) {
   const navigation = useNavigation();
@@ -16,7 +18,7 @@ export function AnswerActions({ exchange }) {
 
   const saveNote = useMutation({
     mutationFn: () => addNote({ ...firstCitation, text: formatExchange(exchange) }),
-    onSuccess: () => showToast(`Saved to your ${firstCitation.documentCode} notes`),
+    onSuccess: () => AccessibilityInfo.announceForAccessibility(SAVED_LABEL),
     onError: reportStorageFailure,
   });
 
@@ -28,7 +30,12 @@ export function AnswerActions({ exchange }) {
         onPress={() => copyText(formatExchange(exchange))}
       />
       {saveNote.isSuccess ? (
-        <Chip icon="checkmark" label="Saved: open Notes" onPress={openNotes} />
+        <Chip
+          icon="checkmark"
+          trailingIcon="chevron-forward"
+          label={SAVED_LABEL}
+          onPress={openNotes}
+        />
       ) : (
         <Chip
           icon="pencil-outline"

@@ -8,7 +8,7 @@ import { Touchable } from './Touchable';
 export function Chip({ label, isSelected, icon, trailingIcon, style, ...pressableProps }) {
   const color = isSelected ? 'onAccent' : 'textSecondary';
   return (
-    <Touchable aria-selected={isSelected} style={[styles.target, style]} {...pressableProps}>
+    <Touchable isSelected={isSelected} style={[styles.target, style]} {...pressableProps}>
       <View style={[styles.chip, isSelected && styles.selectedChip]}>
         {icon && <Icon name={icon} size={15} color={color} />}
         <AppText variant="captionStrong" color={color} style={styles.label}>

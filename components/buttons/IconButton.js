@@ -25,7 +25,7 @@ export function IconButton({
   return (
     <Touchable
       aria-label={label}
-      aria-selected={isSelected}
+      isSelected={isSelected}
       disabled={disabled}
       style={[styles.button, style]}
       {...pressableProps}

@@ -1,10 +1,13 @@
 import { Pressable, StyleSheet } from 'react-native';
 
 /** A button with pressed and hover feedback, and no look of its own. */
-export function Touchable({ style, ...pressableProps }) {
+export function Touchable({ isSelected, style, ...pressableProps }) {
   return (
     <Pressable
       role="button"
+      // Phones announce a selected button, and browsers a pressed one.
+      accessibilityState={{ selected: isSelected }}
+      aria-pressed={isSelected}
       style={({ pressed, hovered }) => [
         style,
         hovered && styles.hovered,

@@ -1,12 +1,16 @@
 import { StyleSheet, Text } from 'react-native';
 
-import { splitTextByRanges } from '../../utils/text';
+import { joinDigitGroups, splitTextByRanges } from '../../utils/text';
 import { colors } from '../../utils/theme';
 import { AppText } from './AppText';
 
 /** Text with highlighted and linked ranges, in code points. Links need `onLinkPress`. */
 export function HighlightedText({ text, highlights, links, onLinkPress, ...textProps }) {
-  const segments = splitTextByRanges(text, highlights ?? [], (onLinkPress && links) || []);
+  const segments = splitTextByRanges(
+    joinDigitGroups(text),
+    highlights ?? [],
+    (onLinkPress && links) || [],
+  );
   return (
     <AppText color="textSecondary" {...textProps}>
       {segments.map((segment, index) =>
