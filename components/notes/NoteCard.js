@@ -45,7 +45,11 @@ export function NoteCard({ note, revision, isRaised, isEdited, onOpenLocation, o
           accessible={false}
           tabIndex={-1}
           onPress={openNote}
-          style={[styles.details, !onEdit && styles.spreadDetails]}
+          style={[
+            styles.details,
+            !onEdit && styles.spreadDetails,
+            note.syncState === 'pending' && styles.wrappingDetails,
+          ]}
         >
           <AppText variant="caption" color="textMuted" style={styles.location}>
             {formatNoteLocation(note)}
@@ -93,6 +97,7 @@ export function NoteCard({ note, revision, isRaised, isEdited, onOpenLocation, o
           title="Saved on this device only"
           message={note.refusal}
           actionLabel="Try again"
+          style={styles.refusal}
           onAction={() => retryNote(note).catch(reportStorageFailure)}
         />
       )}
@@ -121,10 +126,11 @@ const styles = StyleSheet.create({
     flex: 1,
     alignSelf: 'stretch',
     alignContent: 'center',
-    flexWrap: 'wrap',
     rowGap: spacing.xs,
   },
   spreadDetails: { justifyContent: 'space-between' },
+  wrappingDetails: { flexWrap: 'wrap' },
+  refusal: { marginTop: spacing.xs },
   location: { flexShrink: 1 },
   actions: { flexDirection: 'row', marginVertical: -spacing.md, marginRight: -spacing.md },
 });

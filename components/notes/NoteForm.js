@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { formatLength, MAX_NOTE_LENGTH } from '../../utils/noteText';
 import { countCharacters } from '../../utils/text';
 import { colors, layout, spacing } from '../../utils/theme';
@@ -11,7 +12,6 @@ import { Input } from '../inputs';
 import { ConfirmDialog } from '../modals';
 
 const COUNTER_THRESHOLD = MAX_NOTE_LENGTH * 0.9;
-const PAGE_FIELD_WIDTH = 104;
 
 function describeDraft({ editedNoteId, isResumed, base }, revision) {
   const revisionSuffix = base.revisionId === revision.id ? '' : ` · ${base.revision.label}`;
@@ -24,7 +24,7 @@ export function NoteForm({ editor, revision }) {
   const { control } = editor.form;
   const text = useController({ control, name: 'text' });
   const page = useController({ control, name: 'page' });
-  const { fontScale } = useWindowDimensions();
+  const { isLargeText } = useWindowLayout();
   const [isDiscarding, setIsDiscarding] = useState(false);
   const draftTitle = describeDraft(editor, revision);
   const length = countCharacters(text.field.value);
@@ -83,7 +83,7 @@ export function NoteForm({ editor, revision }) {
           aria-invalid={page.fieldState.invalid}
           fieldStyle={page.fieldState.invalid && styles.invalidField}
           onSubmitEditing={editor.submit}
-          containerStyle={{ width: PAGE_FIELD_WIDTH * fontScale }}
+          containerStyle={isLargeText ? styles.widePageField : styles.pageField}
           {...getInputProps(page)}
         />
         <Button
@@ -117,5 +117,7 @@ const styles = StyleSheet.create({
   controls: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   // The page's error stands below the row, since its field is too narrow for it.
   invalidField: { borderColor: colors.danger },
+  pageField: { width: 116 },
+  widePageField: { width: '100%' },
   submit: { flexGrow: 1 },
 });

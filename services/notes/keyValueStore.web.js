@@ -1,4 +1,4 @@
-import { createStore, delMany, getMany, keys, setMany } from 'idb-keyval';
+import { createStore, getMany, keys, promisifyRequest } from 'idb-keyval';
 
 // IndexedDB, because AsyncStorage uses localStorage in a browser, and that holds about 5 MB.
 const database = createStore('readback-notes', 'entries');
@@ -14,10 +14,15 @@ export const keyValueStore = {
   },
 
   async writeMany(entries) {
-    const stored = entries.filter(([, value]) => value !== null);
-    const removedKeys = entries.filter(([, value]) => value === null).map(([key]) => key);
-    await setMany(stored, database);
-    await delMany(removedKeys, database);
+    await database('readwrite', (store) => {
+      for (const [key, value] of entries) {
+        if (value === null) store.delete(key);
+        else store.put(value, key);
+      }
+      // An implicit commit waits for this page, which may be closing.
+      store.transaction.commit();
+      return promisifyRequest(store.transaction);
+    });
     channel.postMessage(entries.map(([key]) => key));
   },
 

@@ -15,8 +15,8 @@ function applyChanges(items, changes) {
 /**
  * One account's note records, drafts and feed checkpoint, each under its own key.
  *
- * The key-value store is the source of truth, because browser tabs share it: every update reads
- * and writes under its lock. `records` and `drafts` are in-memory copies for rendering.
+ * The key-value store is the source of truth, because browser tabs share it: a record is read
+ * and written under its lock. `records` and `drafts` are in-memory copies for rendering.
  */
 export class NoteStorage {
   records = new Map();
@@ -71,9 +71,15 @@ export class NoteStorage {
     return next;
   }
 
-  /** Stores `draft` under `id`, or removes the draft when it is null. */
-  writeDraft(id, draft) {
-    return this.#runExclusive(() => this.#write([[`${this.#prefix}draft/${id}`, draft]]));
+  /**
+   * Stores `draft` under `id`, or removes the draft when it is null. One form owns an id, so this
+   * takes no lock, behind which the last keystrokes before a tab closes would be lost.
+   */
+  async writeDraft(id, draft) {
+    this.#assertOpen();
+    const entries = [[`${this.#prefix}draft/${id}`, draft]];
+    this.#publish(entries);
+    await this.#keyValueStore.writeMany(entries);
   }
 
   async readCheckpoint() {
@@ -97,7 +103,7 @@ export class NoteStorage {
 
   /** Closes the storage and removes what the next sync restores. Unsent notes and drafts stay. */
   eraseSynced() {
-    return this.#closeAndRemove((value) => value.local === null);
+    return this.#closeAndRemove((value) => value?.local === null);
   }
 
   // Closing first stops a reply in flight from storing its note again.
@@ -120,8 +126,12 @@ export class NoteStorage {
     return `${this.#prefix}record/${id}`;
   }
 
-  async #runExclusive(task) {
+  #assertOpen() {
     if (this.#isClosed) throw new Error('The note storage is closed');
+  }
+
+  async #runExclusive(task) {
+    this.#assertOpen();
     return this.#keyValueStore.runExclusive(this.#prefix, task);
   }
 
