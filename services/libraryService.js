@@ -5,3 +5,10 @@ export async function fetchDocuments(signal) {
   const response = await httpClient.get('/documents', { signal });
   return response.data;
 }
+
+export async function saveFollow({ documentId, isFollowed }) {
+  await httpClient.request({
+    method: isFollowed ? 'PUT' : 'DELETE',
+    url: `/follows/${documentId}`,
+  });
+}
