@@ -1,19 +1,11 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import {
-  createPhrasePattern,
-  cutSnippet,
-  findBlockPage,
-  getBlockText,
-  getHeadingText,
-} from '../utils/plainMatching';
+import { createPhrasePattern, cutSnippet, findBlockPage, getRowText } from '../utils/plainMatching';
 import { getRowPosition } from '../utils/readerPositions';
 
 const TYPING_DELAY_MS = 200;
 const SNIPPET_LENGTHS = { lengthBefore: 24, lengthAfter: 120 };
 const NO_RESULT = { pattern: null, matches: [], matchIndex: 0 };
-
-const getRowText = ({ block, section }) => (block ? getBlockText(block) : getHeadingText(section));
 
 function findMatches(rows, pattern) {
   const matches = [];
@@ -34,9 +26,9 @@ export function useFind(content, { position, jumpTo }) {
     setResult(nextResult);
     const match = nextResult.matches[nextResult.matchIndex];
     if (!match) return;
-    const { block, page } = content.rows[match.rowIndex];
-    const matchPage = block ? findBlockPage(block, match.textIndex) : page;
-    jumpTo({ ...getRowPosition(content, match.rowIndex, matchPage), isMarked: true });
+    const row = content.rows[match.rowIndex];
+    const page = row.block ? findBlockPage(row.block, match.textIndex) : row.page;
+    jumpTo({ ...getRowPosition(content, row.index, page, match.textIndex), isMarked: true });
   }
 
   const runQuery = useEffectEvent(() => {

@@ -1,50 +1,59 @@
-const OMISSION = { kind: 'paragraph', marker: '', text: '[…]' };
+const CAPTION_PATTERN = /^(Table|Figure)\b/i;
+const DOTTED_NUMBER_PATTERN = /\d\.\d/;
 
-/** Returns the indexes of the paragraphs that lead in to block `blockIndex`, outermost first. */
-function findLeadIns(blocks, blockIndex) {
-  const indexes = [];
-  // A block without a marker continues the paragraph that has its depth.
-  let depth = blocks[blockIndex].depth + (blocks[blockIndex].marker ? 0 : 1);
-  for (let index = blockIndex - 1; index >= 0; index -= 1) {
-    const block = blocks[index];
-    if (block.kind === 'heading' && block.depth === 0 && depth === 0) break;
-    if (block.kind !== 'paragraph') continue;
-    const isParent = Boolean(block.marker) && block.depth < depth;
-    const isIntroduction = !block.marker && block.depth <= depth && block.text.endsWith(':');
-    if (isParent || isIntroduction) indexes.unshift(index);
-    if (isParent) depth = block.depth;
-    else if (isIntroduction && block.depth === 0) break;
-  }
-  return indexes;
+/** An unnumbered paragraph that ends in a colon also leads in to the list at its own depth. */
+function isEnclosedBy(block, parent) {
+  if (parent.depth !== block.depth) return parent.depth < block.depth;
+  return Boolean(block.marker) && !parent.marker && parent.text.endsWith(':');
 }
 
-/** Returns the index after the last block that belongs to block `blockIndex`. */
-export function findClauseEnd(blocks, blockIndex) {
-  const { depth, marker, kind, text } = blocks[blockIndex];
-  const opensList = !marker && kind === 'paragraph' && text.endsWith(':');
-  const isInside = (block) =>
-    block.depth > depth ||
-    (block.depth === depth && (marker ? !block.marker : opensList && Boolean(block.marker)));
-  let end = blockIndex + 1;
-  while (end < blocks.length && isInside(blocks[end])) end += 1;
-  return end;
+/** Returns, for each block, the indexes of the paragraphs that enclose it, outermost first. */
+function listLeadIns(blocks) {
+  let openIndexes = [];
+  let isInCaption = false;
+  return blocks.map((block, index) => {
+    if (block.kind === 'heading') isInCaption ||= CAPTION_PATTERN.test(block.text);
+    else if (block.marker || block.kind !== 'paragraph') isInCaption = false;
+    const leadIns = openIndexes.filter((parent) => isEnclosedBy(block, blocks[parent]));
+
+    if (block.kind === 'paragraph' && !isInCaption) {
+      openIndexes = [...leadIns, index];
+      return leadIns;
+    }
+    // A table and its caption are centred on the page, so their depth says little.
+    const isAnnounced = blocks[openIndexes.at(-1)]?.text.endsWith(':');
+    return isAnnounced ? openIndexes : leadIns;
+  });
+}
+
+/** Returns "(a)(1)" for the markers "(a)" and "1.", and "3.2" for "3." and "3.2". */
+function formatMarkerPath(markers) {
+  const names = markers
+    .map((marker) => marker.replace(/^\(|[.)]+$/g, ''))
+    .filter((name) => /\w/.test(name));
+  const dottedIndex = names.findLastIndex((name) => DOTTED_NUMBER_PATTERN.test(name));
+  return names
+    .slice(Math.max(dottedIndex, 0))
+    .map((name, index) => (index === 0 && dottedIndex >= 0 ? name : `(${name})`))
+    .join('');
 }
 
 /**
- * Returns a clause with its lead-ins and its sub-clauses, or without `blockIndex` the whole section.
- * `paragraph` is the path of its markers, such as "(b)(1)".
+ * Returns the clause that starts at `blockIndex`, or without one the whole section. It covers the
+ * blocks from `start` up to `end`. `blocks` adds its lead-ins, and `paragraph` is such as "(b)(1)".
  */
-export function getClause({ blocks }, blockIndex) {
-  if (blockIndex === undefined) return { paragraph: '', blocks };
+export function getClause(section, blockIndex) {
+  const blocks = section.blocks.map((block, index) => ({ ...block, index }));
+  if (blockIndex === undefined) return { start: 0, end: blocks.length, paragraph: '', blocks };
 
-  const pathIndexes = [...findLeadIns(blocks, blockIndex), blockIndex];
-  const leadIns = pathIndexes.slice(0, -1).flatMap((index, order) => {
-    const nextIndex = pathIndexes[order + 1];
-    const omission = { ...OMISSION, depth: blocks[nextIndex].depth };
-    return nextIndex === index + 1 ? [blocks[index]] : [blocks[index], omission];
-  });
+  const leadInsByBlock = listLeadIns(blocks);
+  const lastIndex = leadInsByBlock.findLastIndex((indexes) => indexes.includes(blockIndex));
+  const end = Math.max(lastIndex, blockIndex) + 1;
+  const leadIns = leadInsByBlock[blockIndex].map((index) => blocks[index]);
   return {
-    paragraph: pathIndexes.map((index) => blocks[index].marker).join(''),
-    blocks: [...leadIns, ...blocks.slice(blockIndex, findClauseEnd(blocks, blockIndex))],
+    start: blockIndex,
+    end,
+    paragraph: formatMarkerPath([...leadIns, blocks[blockIndex]].map(({ marker }) => marker)),
+    blocks: [...leadIns, ...blocks.slice(blockIndex, end)],
   };
 }

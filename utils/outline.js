@@ -1,45 +1,91 @@
 import { getHeadingText } from './plainMatching';
 
+const DIVISION_PATTERN = /^(SUBPART|SECTION|CHAPTER|PART|TITLE|ANNEX)\b/i;
+
 const normalize = (text) => text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
 
-/** Groups consecutive sections that stand under the same titles. */
-export function groupSections(sections) {
-  const groups = [];
-  for (const section of sections) {
-    const pathKey = section.path.join('\n');
-    if (groups.at(-1)?.pathKey !== pathKey) {
-      groups.push({ key: `group:${section.id}`, pathKey, path: section.path, sections: [] });
-    }
-    groups.at(-1).sections.push(section);
-  }
-  return groups;
-}
+const isRule = ({ sectionKind }) => sectionKind === 'rule' || sectionKind === 'cs';
 
-/** Matches a number however it is punctuated, or each word of the filter in the heading. */
-export function createSectionFilter(filterText) {
-  const words = filterText.split(/\s+/).map(normalize);
-  return (section) => {
-    const heading = normalize(getHeadingText(section));
-    return words.every((word) => heading.includes(word));
-  };
-}
+/** Returns each section's subparts and chapters: its `path` without the rule that it stands under. */
+export function listSubpartPaths(sections) {
+  const refs = new Set(sections.map(({ sectionRef }) => normalize(sectionRef)));
+  const startsWithRef = (words) =>
+    words.some((_, index) => refs.has(normalize(words.slice(0, index + 1).join(''))));
+  const titles = new Set(sections.flatMap(({ path }) => path));
+  const ruleTitles = new Set(
+    [...titles].filter((title) => !DIVISION_PATTERN.test(title) && startsWithRef(title.split(' '))),
+  );
 
-/** Returns the rows of the contents: each group's header, then its sections if it is expanded. */
-export function listOutlineRows(groups, { expandedKeys, filterText }) {
-  const isFiltered = filterText.trim() !== '';
-  const matchesFilter = createSectionFilter(filterText);
-
-  return groups.flatMap((group) => {
-    const sections = isFiltered ? group.sections.filter(matchesFilter) : group.sections;
-    const sectionRows = sections.map((section) => ({ type: 'section', key: section.id, section }));
-    if (group.path.length === 0 || sections.length === 0) return sectionRows;
-    const isExpanded = isFiltered || expandedKeys.has(group.key);
-    const header = { type: 'group', key: group.key, group, isExpanded, isFixed: isFiltered };
-    return isExpanded ? [header, ...sectionRows] : [header];
+  return sections.map(({ path }) => {
+    const ruleIndex = path.findIndex((title) => ruleTitles.has(title));
+    return ruleIndex < 0 ? path : path.slice(0, ruleIndex);
   });
 }
 
-const isRule = ({ sectionKind }) => sectionKind === 'rule' || sectionKind === 'cs';
+/** Returns the subparts, each with its `entries`: a `section` and the `children` printed below it. */
+export function buildOutline(sections) {
+  const groups = [];
+  listSubpartPaths(sections).forEach((path, index) => {
+    const section = sections[index];
+    if (groups.at(-1)?.path.join('\n') !== path.join('\n')) {
+      groups.push({ key: `group:${section.id}`, path, entries: [] });
+    }
+    const { entries } = groups.at(-1);
+    const parent = entries.at(-1);
+    const isChild = parent && isRule(parent.section) && !isRule(section);
+    if (isChild && section.ruleRefs.includes(parent.section.sectionRef))
+      parent.children.push(section);
+    else entries.push({ section, children: [] });
+  });
+  return groups;
+}
+
+/** Returns the keys that must be expanded for `section` to show. */
+export function findAncestorKeys(groups, section) {
+  for (const group of groups) {
+    const entry = group.entries.find(
+      (candidate) => candidate.section === section || candidate.children.includes(section),
+    );
+    if (entry) return [group.key, entry.section.id];
+  }
+  return [];
+}
+
+const createSectionRow = (section, details) => ({
+  type: 'section',
+  key: section.id,
+  section,
+  ...details,
+});
+
+/** Returns the rows that show while the groups and rules in `expandedKeys` are expanded. */
+export function listOutlineRows(groups, expandedKeys) {
+  const listEntryRows = ({ section, children }) => {
+    const isExpanded = expandedKeys.has(section.id);
+    const childRows = isExpanded
+      ? children.map((child) => createSectionRow(child, { isChild: true }))
+      : [];
+    return [createSectionRow(section, { childCount: children.length, isExpanded }), ...childRows];
+  };
+
+  return groups.flatMap(({ key, path, entries }) => {
+    if (path.length === 0) return entries.flatMap(listEntryRows);
+    const isExpanded = expandedKeys.has(key);
+    const header = { type: 'group', key, path, isExpanded };
+    return isExpanded ? [header, ...entries.flatMap(listEntryRows)] : [header];
+  });
+}
+
+/** Returns the rows whose heading has each word of `filterText`, however a number is punctuated. */
+export function filterOutlineRows(sections, filterText) {
+  const words = filterText.split(/\s+/).map(normalize);
+  return sections
+    .filter((section) => {
+      const heading = normalize(getHeadingText(section));
+      return words.every((word) => heading.includes(word));
+    })
+    .map((section) => createSectionRow(section));
+}
 
 /** Returns a rule's CS, AMC and GM, or the rules that an AMC or GM belongs to. */
 export function findRelatedSections(sections, section) {

@@ -41,6 +41,9 @@ export const getHeadingText = ({ sectionRef, sectionTitle }) => `${sectionRef} $
 export const getBlockText = ({ rows, text }) =>
   rows ? rows.map((cells) => cells.join(' | ')).join('\n') : text;
 
+export const getRowText = ({ block, section }) =>
+  block ? getBlockText(block) : getHeadingText(section);
+
 /** Returns the words around `index`, with an ellipsis for each cut. */
 export function cutSnippet(text, index, { lengthBefore, lengthAfter }) {
   const start = index > lengthBefore ? text.lastIndexOf(' ', index - lengthBefore) + 1 : 0;

@@ -1,5 +1,8 @@
 import { findSectionAtPage } from './contents';
+import { getRowText } from './plainMatching';
 import { getLastPage } from './textRows';
+
+const EXCERPT_LENGTH = 40;
 
 /**
  * One point of a revision, as both views need it.
@@ -8,11 +11,17 @@ import { getLastPage } from './textRows';
  * @property {number} page
  * @property {number} rowIndex The row of the text view.
  * @property {import('../services/schema').SectionOut | null} section
+ * @property {string} [excerpt] The text at this point, by which the portal finds it on the page.
  */
 
 /** @returns {Position} */
-export function getRowPosition({ rows }, rowIndex, page = rows[rowIndex].page) {
-  return { page, rowIndex, section: rows[rowIndex].section };
+export function getRowPosition({ rows }, rowIndex, page = rows[rowIndex].page, textIndex = 0) {
+  const row = rows[rowIndex];
+  // The PDF orders the text of a table's cells in its own way.
+  const [excerpt] = getRowText(row)
+    .slice(textIndex, textIndex + EXCERPT_LENGTH)
+    .split(/ \| |\n/);
+  return { page, rowIndex, section: row.section, excerpt };
 }
 
 /** Returns the top of a page. A page outside the revision gives the nearest one. */

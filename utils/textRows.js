@@ -1,7 +1,10 @@
+import { listSubpartPaths } from './outline';
+
 /**
  * One item of the text view. A section gives a `heading` row and a `block` row for each block.
  *
  * @typedef {object} TextRow
+ * @property {number} index
  * @property {'heading' | 'block'} type
  * @property {import('../services/schema').SectionOut} section
  * @property {number} page Where the row starts.
@@ -33,7 +36,7 @@ function splitBlock(block) {
 }
 
 /** Returns the titles of `path` from the first one that `previousPath` lacks. */
-export function findNewTitles(path, previousPath = []) {
+function findNewTitles(path, previousPath = []) {
   const firstNewIndex = path.findIndex((title, index) => title !== previousPath[index]);
   return firstNewIndex < 0 ? [] : path.slice(firstNewIndex);
 }
@@ -41,12 +44,20 @@ export function findNewTitles(path, previousPath = []) {
 /** @returns {TextRow[]} */
 export function buildTextRows(sections) {
   const rows = [];
+  const paths = listSubpartPaths(sections);
   sections.forEach((section, sectionIndex) => {
-    const titles = findNewTitles(section.path, sections[sectionIndex - 1]?.path);
-    rows.push({ type: 'heading', section, page: section.page, titles });
+    const titles = findNewTitles(paths[sectionIndex], paths[sectionIndex - 1]);
+    rows.push({ index: rows.length, type: 'heading', section, page: section.page, titles });
     section.blocks.forEach((wholeBlock, blockIndex) => {
       for (const block of splitBlock(wholeBlock)) {
-        rows.push({ type: 'block', section, page: block.page, block, blockIndex });
+        rows.push({
+          index: rows.length,
+          type: 'block',
+          section,
+          page: block.page,
+          block,
+          blockIndex,
+        });
       }
     });
   });

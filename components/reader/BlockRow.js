@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
-import { findRanges } from '../../utils/plainMatching';
+import { findRanges, getBlockText } from '../../utils/plainMatching';
 import { colors, layout, spacing } from '../../utils/theme';
 import { BlockView } from '../blocks';
 import { AppText } from '../common';
@@ -10,6 +10,13 @@ import { AppText } from '../common';
 function findOwnSourceAct({ section, block, blockIndex }) {
   const previousAct = section.blocks[blockIndex - 1]?.sourceAct ?? section.sourceAct;
   return block.sourceAct === previousAct ? null : block.sourceAct;
+}
+
+function highlightMatches(block, pattern) {
+  if (!pattern) return block;
+  if (!block.rows) return { ...block, highlights: findRanges(block.text, pattern) };
+  const isMatch = (rowIndex) => getBlockText({ rows: [block.rows[rowIndex]] }).search(pattern) >= 0;
+  return { ...block, highlightedRows: [...block.rows.keys()].filter(isMatch) };
 }
 
 export const BlockRow = memo(function BlockRow({
@@ -35,7 +42,7 @@ export const BlockRow = memo(function BlockRow({
           {sourceAct}
         </AppText>
       )}
-      <BlockView block={{ ...block, highlights: findRanges(block.text, pattern) }} {...viewProps} />
+      <BlockView block={highlightMatches(block, pattern)} {...viewProps} />
     </Pressable>
   );
 });

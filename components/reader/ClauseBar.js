@@ -3,20 +3,20 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useSharing } from '../../hooks/useSharing';
 import { formatQuote, formatReference } from '../../utils/citations';
-import { getClause } from '../../utils/clauses';
+
 import { colors, radii, shadows, sizes, spacing } from '../../utils/theme';
 import { IconButton } from '../buttons';
 import { AppText } from '../common';
 import { CONTROLS_HEIGHT } from './ReaderControls';
 
 /** Copies or shares the clause that starts at `row`, with its lead-in and its citation. */
-export function ClauseBar({ document, revision, row, onClose }) {
+export function ClauseBar({ document, revision, row, clause, onClose }) {
   const { bottom } = useSafeAreaInsets();
   const { copyText, shareText } = useSharing();
   const { section, blockIndex } = row;
   const { page } = section.blocks[blockIndex] ?? section;
   const source = {
-    ...getClause(section, blockIndex),
+    ...clause,
     bookTitle: revision.bookTitle,
     revisionLabel: revision.label,
     documentCode: document.code,

@@ -2,7 +2,12 @@ import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { groupSections, listOutlineRows } from '../../utils/outline';
+import {
+  buildOutline,
+  filterOutlineRows,
+  findAncestorKeys,
+  listOutlineRows,
+} from '../../utils/outline';
 import { colors, layout, sizes, spacing } from '../../utils/theme';
 import { Touchable } from '../buttons';
 import { AppText, EmptyState, Icon } from '../common';
@@ -16,33 +21,34 @@ const getRowType = (row) => row.type;
 
 /** The subparts with their rules, AMC and GM. It opens at the current section. */
 export function Outline({ sections, currentSection, onSelect }) {
-  const groups = useMemo(() => groupSections(sections), [sections]);
+  const groups = useMemo(() => buildOutline(sections), [sections]);
   const [expandedKeys, setExpandedKeys] = useState(
-    () => new Set([groups.find((group) => group.sections.includes(currentSection))?.key]),
+    () => new Set(findAncestorKeys(groups, currentSection)),
   );
   const [typedText, setTypedText] = useState('');
   const filterText = useDeferredValue(typedText.trim());
   const rows = useMemo(
-    () => listOutlineRows(groups, { expandedKeys, filterText }),
-    [groups, expandedKeys, filterText],
+    () =>
+      filterText ? filterOutlineRows(sections, filterText) : listOutlineRows(groups, expandedKeys),
+    [sections, groups, expandedKeys, filterText],
   );
   const currentIndex = filterText ? 0 : rows.findIndex((row) => row.section === currentSection);
 
-  function toggleGroup(key) {
+  function toggleRow({ key }) {
     const nextKeys = new Set(expandedKeys);
     if (!nextKeys.delete(key)) nextKeys.add(key);
     setExpandedKeys(nextKeys);
   }
 
   function renderRow({ item: row }) {
-    if (row.type === 'group') return <GroupHeader row={row} onPress={() => toggleGroup(row.key)} />;
-    const { section } = row;
+    if (row.type === 'group') return <GroupHeader row={row} onPress={() => toggleRow(row)} />;
     return (
       <SectionRow
-        section={section}
-        isCurrent={section === currentSection}
-        isIndented={section.sectionKind !== 'rule' && section.ruleRefs.length > 0}
-        onPress={() => onSelect(section)}
+        section={row.section}
+        isCurrent={row.section === currentSection}
+        style={row.isChild && styles.childRow}
+        trailing={row.childCount > 0 && <ChildrenToggle row={row} onPress={() => toggleRow(row)} />}
+        onPress={() => onSelect(row.section)}
       />
     );
   }
@@ -77,19 +83,40 @@ export function Outline({ sections, currentSection, onSelect }) {
   );
 }
 
-function GroupHeader({ row: { group, isExpanded, isFixed }, onPress }) {
-  const parentTitle = group.path.at(-2);
+function GroupHeader({ row: { path, isExpanded }, onPress }) {
+  const parentTitle = path.at(-2);
   return (
-    <Touchable aria-expanded={isExpanded} disabled={isFixed} onPress={onPress} style={styles.group}>
+    <Touchable aria-expanded={isExpanded} onPress={onPress} style={styles.group}>
       <View style={styles.titles}>
         {Boolean(parentTitle) && (
           <AppText variant="footnote" color="textMuted" numberOfLines={1}>
             {parentTitle}
           </AppText>
         )}
-        <AppText variant="captionStrong">{group.path.at(-1)}</AppText>
+        <AppText variant="captionStrong">{path.at(-1)}</AppText>
       </View>
-      {!isFixed && <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} />}
+      <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} />
+    </Touchable>
+  );
+}
+
+function ChildrenToggle({ row: { section, childCount, isExpanded }, onPress }) {
+  return (
+    <Touchable
+      aria-label={`${childCount} AMC and GM of ${section.sectionRef}`}
+      aria-expanded={isExpanded}
+      onPress={onPress}
+      style={styles.childrenToggle}
+    >
+      <AppText variant="footnote" color="textMuted" maxFontSizeMultiplier={1.3}>
+        AMC/GM
+      </AppText>
+      <View style={styles.childCount}>
+        <AppText variant="captionStrong" color="accent" maxFontSizeMultiplier={1.3}>
+          {childCount}
+        </AppText>
+        <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={14} color="accent" />
+      </View>
     </Touchable>
   );
 }
@@ -104,4 +131,12 @@ const styles = StyleSheet.create({
     borderTopColor: colors.divider,
   },
   titles: { flex: 1, gap: 2 },
+  childRow: { marginLeft: spacing.lg },
+  childrenToggle: {
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.sm,
+  },
+  childCount: { ...layout.row, gap: spacing.xs },
 });

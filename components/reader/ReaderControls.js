@@ -27,21 +27,25 @@ export function ReaderControls({
   const { bottom } = useSafeAreaInsets();
   return (
     <View style={[styles.controls, { bottom: bottom + spacing.md }]}>
-      <PageIndicator revision={revision} position={position} onPress={onGoToPage} />
-      <Touchable
-        aria-label={isTextView ? 'Show as PDF' : 'Show as text'}
-        onPress={onToggleView}
-        style={[styles.pill, styles.viewSwitch]}
-      >
-        <Icon
-          name={isTextView ? 'document-outline' : 'reorder-four-outline'}
-          size={17}
-          color="text"
-        />
-        <AppText variant="label" {...TEXT_PROPS}>
-          {isTextView ? 'PDF' : 'Text'}
-        </AppText>
-      </Touchable>
+      <View style={[styles.pill, styles.indicatorPill]}>
+        <PageIndicator revision={revision} position={position} onPress={onGoToPage} />
+      </View>
+      <View style={[styles.pill, styles.viewSwitchPill]}>
+        <Touchable
+          aria-label={isTextView ? 'Show as PDF' : 'Show as text'}
+          onPress={onToggleView}
+          style={styles.viewSwitch}
+        >
+          <Icon
+            name={isTextView ? 'document-outline' : 'reorder-four-outline'}
+            size={17}
+            color="text"
+          />
+          <AppText variant="label" {...TEXT_PROPS}>
+            {isTextView ? 'PDF' : 'Text'}
+          </AppText>
+        </Touchable>
+      </View>
       <Pen documentId={revision.documentId} onPress={onToggleNotes} />
     </View>
   );
@@ -63,7 +67,7 @@ function PageIndicator({
     <Touchable
       aria-label={`${description.filter(Boolean).join(', ')}. Go to page`}
       onPress={onPress}
-      style={[styles.pill, styles.indicator]}
+      style={styles.indicator}
     >
       {section && (
         <AppText variant="reference" color="accent" {...TEXT_PROPS}>
@@ -114,17 +118,23 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },
+  // The fill is outside the button, whose pressed state would let the page show through.
   pill: {
     ...shadows.floating,
-    justifyContent: 'center',
-    minHeight: sizes.control,
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
-  indicator: { flexShrink: 1, paddingHorizontal: spacing.lg },
-  viewSwitch: { alignItems: 'center', minWidth: sizes.control, marginLeft: 'auto' },
+  indicatorPill: { flexShrink: 1 },
+  indicator: { justifyContent: 'center', minHeight: sizes.control, paddingHorizontal: spacing.lg },
+  viewSwitchPill: { marginLeft: 'auto' },
+  viewSwitch: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: sizes.control,
+    height: sizes.control,
+  },
   pen: {
     ...shadows.floating,
     alignItems: 'center',

@@ -1,19 +1,35 @@
 import { useNavigation } from '@react-navigation/native';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { useSetFollowed } from '../../hooks/useFollow';
 import { useRevisions } from '../../hooks/useRevisions';
 import { formatCount } from '../../utils/text';
 import { colors, layout, radii, spacing } from '../../utils/theme';
 import { TextLink } from '../buttons';
 import { Row } from '../cards';
 import { AppText, Badge, Icon, SectionHeading } from '../common';
+import { Toggle } from '../inputs';
 import { Sheet } from '../modals';
 
 /** The document's title, its follow switch and its revisions. */
 export function RevisionSheet({ isVisible, onClose, document, ...listProps }) {
+  const setFollowed = useSetFollowed();
   return (
     <Sheet isVisible={isVisible} title={document.code} onClose={onClose}>
       <AppText color="textSecondary">{document.title}</AppText>
+      <Row
+        icon="notifications-outline"
+        title="Follow"
+        subtitle="Hear of each new revision"
+        style={styles.card}
+        trailing={
+          <Toggle
+            label={`Follow ${document.code}`}
+            value={document.isFollowed}
+            onValueChange={(isFollowed) => setFollowed(document, isFollowed)}
+          />
+        }
+      />
       <SectionHeading title="Revisions" />
       <RevisionList document={document} onClose={onClose} {...listProps} />
     </Sheet>
@@ -68,7 +84,7 @@ function RevisionCard({ revision, isOpen, isCurrent, onSelect, onOpenChanges }) 
         titleAccessory={isCurrent && <Badge label="Current" tone="success" />}
         subtitle={details.filter(Boolean).join(' · ')}
         trailing={isOpen ? <Icon name="checkmark-circle" size={22} color="accent" /> : undefined}
-        aria-selected={isOpen}
+        isSelected={isOpen}
         onPress={onSelect}
       />
       {onOpenChanges && (

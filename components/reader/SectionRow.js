@@ -4,22 +4,28 @@ import { layout, radii, sizes, spacing, tones } from '../../utils/theme';
 import { Touchable } from '../buttons';
 import { AppText, SectionKindLabel } from '../common';
 
-/** A section in a list: its kind, number, title and page. */
-export function SectionRow({ section, isCurrent = false, isIndented = false, onPress }) {
+/** A section in a list: its kind, number, page and title. `trailing` is a button of its own. */
+export function SectionRow({ section, isCurrent = false, trailing, style, onPress }) {
   const { sectionKind, sectionRef, sectionTitle, page } = section;
   return (
-    <Touchable
-      aria-label={`${sectionRef} ${sectionTitle}, page ${page}`}
-      aria-selected={isCurrent}
-      aria-current={isCurrent}
-      onPress={onPress}
-      style={[styles.row, isIndented && styles.indentedRow, isCurrent && styles.currentRow]}
-    >
-      <View style={styles.text}>
-        <View style={layout.row}>
+    <View style={[styles.row, isCurrent && styles.currentRow, style]}>
+      <Touchable
+        aria-label={`${sectionRef} ${sectionTitle}, page ${page}`}
+        isSelected={isCurrent}
+        onPress={onPress}
+        style={styles.button}
+      >
+        <View style={styles.referenceRow}>
           <SectionKindLabel kind={sectionKind} isStatic />
-          <AppText variant="reference" color={isCurrent ? 'accent' : 'text'} style={layout.fill}>
+          <AppText
+            variant="reference"
+            color={isCurrent ? 'accent' : 'text'}
+            style={styles.reference}
+          >
             {sectionRef}
+          </AppText>
+          <AppText variant="footnote" color={isCurrent ? 'textSecondary' : 'textMuted'}>
+            p. {page}
           </AppText>
         </View>
         {Boolean(sectionTitle) && (
@@ -27,22 +33,22 @@ export function SectionRow({ section, isCurrent = false, isIndented = false, onP
             {sectionTitle}
           </AppText>
         )}
-      </View>
-      <AppText variant="caption" color={isCurrent ? 'accent' : 'textMuted'}>
-        {page}
-      </AppText>
-    </Touchable>
+      </Touchable>
+      {trailing}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    ...layout.row,
+  row: { flexDirection: 'row', borderRadius: radii.button },
+  currentRow: { backgroundColor: tones.accent.backgroundColor },
+  button: {
+    flex: 1,
+    justifyContent: 'center',
+    gap: spacing.xs,
     minHeight: sizes.touchTarget,
     padding: spacing.sm,
-    borderRadius: radii.button,
   },
-  indentedRow: { paddingLeft: spacing.xxl },
-  currentRow: { backgroundColor: tones.accent.backgroundColor },
-  text: { flex: 1, gap: spacing.xs },
+  referenceRow: { ...layout.row, flexWrap: 'wrap', rowGap: 2 },
+  reference: { flexShrink: 1, maxWidth: '100%' },
 });

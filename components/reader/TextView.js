@@ -1,7 +1,7 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
-import { findClauseEnd } from '../../utils/clauses';
+import { getClause } from '../../utils/clauses';
 import { layout } from '../../utils/theme';
 import { BlockRow } from './BlockRow';
 import { ClauseBar } from './ClauseBar';
@@ -9,12 +9,10 @@ import { HeadingRow } from './HeadingRow';
 import { RelatedSheet } from './RelatedSheet';
 import { RowList } from './RowList';
 
-/** Returns whether `row` belongs to the clause that starts at `firstRow`, or to its whole section. */
-function isInClause(row, firstRow) {
-  if (row.section !== firstRow?.section) return false;
-  if (!firstRow.block) return true;
-  const { section, blockIndex } = firstRow;
-  return row.blockIndex >= blockIndex && row.blockIndex < findClauseEnd(section.blocks, blockIndex);
+function isInSelection({ section, blockIndex }, selection) {
+  if (section !== selection?.row.section) return false;
+  if (blockIndex === undefined) return !selection.row.block;
+  return selection.clause.start <= blockIndex && blockIndex < selection.clause.end;
 }
 
 /** The revision as reflowed text. A tap selects a clause, to copy or share it. */
@@ -31,6 +29,14 @@ export function TextView({
   const { rows, sections } = content;
   const [selectedRow, setSelectedRow] = useState(null);
   const [relatedSection, setRelatedSection] = useState(null);
+  const selection = useMemo(
+    () =>
+      selectedRow && {
+        row: selectedRow,
+        clause: getClause(selectedRow.section, selectedRow.blockIndex),
+      },
+    [selectedRow],
+  );
   const markedRow = target.isMarked ? rows[target.rowIndex] : null;
 
   const toggleSelection = useCallback(
@@ -43,12 +49,12 @@ export function TextView({
   );
 
   const renderRow = useCallback(
-    ({ item: row }) => {
+    (row) => {
       const rowProps = {
         row,
         pattern,
         textScale,
-        isSelected: isInClause(row, selectedRow),
+        isSelected: isInSelection(row, selection),
         onSelect: toggleSelection,
       };
       if (!row.block)
@@ -66,7 +72,7 @@ export function TextView({
       sections,
       pattern,
       textScale,
-      selectedRow,
+      selection,
       markedRow,
       toggleSelection,
       openReference,
@@ -77,11 +83,11 @@ export function TextView({
   return (
     <View style={layout.fill}>
       <RowList rows={rows} target={target} renderRow={renderRow} onRowChange={onRowChange} />
-      {selectedRow && (
+      {selection && (
         <ClauseBar
           document={document}
           revision={content.revision}
-          row={selectedRow}
+          {...selection}
           onClose={() => setSelectedRow(null)}
         />
       )}

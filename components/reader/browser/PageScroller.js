@@ -1,12 +1,22 @@
-import { useEffect, useEffectEvent, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 
 import { findFrameIndex, layOutPages } from '../../../utils/pageLayout';
+import { focusUnlessTyping } from './focus';
 import { PdfPage } from './PdfPage';
 import { DEFAULT_ZOOM, stepZoom, ZoomControls } from './ZoomControls';
 
 const OVERSCAN_PAGE_COUNT = 1;
 // The current page is the one at this share of the viewport's or the page's height from the top.
 const READING_LINE_RATIO = 0.4;
+const LOWEST_TARGET_RATIO = 0.7;
 
 function useViewportSize(scrollerRef) {
   const [size, setSize] = useState({ width: 0, height: 0 });
@@ -64,10 +74,19 @@ export function PageScroller({ pageSizes, target, pattern, onPageChange }) {
   }, [target]);
   useLayoutEffect(() => scrollToAnchor(), [target, frames, viewport.height]);
 
-  // Gives the keys to the document, unless the user is typing.
-  useEffect(() => {
-    if (!document.activeElement.matches('input, textarea')) scrollerRef.current.focus();
+  // A page is taller than a wide window, so a rule near its foot would stay out of view.
+  const revealedTargetRef = useRef(null);
+  const revealTarget = useCallback((foundTarget, element) => {
+    if (revealedTargetRef.current === foundTarget) return;
+    revealedTargetRef.current = foundTarget;
+    const scroller = scrollerRef.current;
+    const offset = element.getBoundingClientRect().top - scroller.getBoundingClientRect().top;
+    if (offset > scroller.clientHeight * LOWEST_TARGET_RATIO) {
+      scroller.scrollBy(0, offset - scroller.clientHeight * READING_LINE_RATIO);
+    }
   }, []);
+
+  useEffect(() => focusUnlessTyping(scrollerRef.current), []);
 
   function handleKeyDown(event) {
     const scroller = scrollerRef.current;
@@ -117,6 +136,8 @@ export function PageScroller({ pageSizes, target, pattern, onPageChange }) {
               page={firstIndex + offset + 1}
               frame={frame}
               pattern={pattern}
+              target={firstIndex + offset + 1 === target.page ? target : undefined}
+              onTargetFound={revealTarget}
             />
           ))}
         </div>

@@ -1,9 +1,10 @@
-import { memo, useCallback } from 'react';
+import { memo, useCallback, useEffect, useRef, useState } from 'react';
 import { Page } from 'react-pdf';
 
 import { findRanges } from '../../../utils/plainMatching';
 import { splitTextByRanges } from '../../../utils/text';
 import { colors } from '../../../utils/theme';
+import { findTextElement } from './textLayer';
 
 // Mobile Safari draws nothing on a canvas above 16.7 million pixels.
 const MAX_CANVAS_PIXEL_COUNT = 16_000_000;
@@ -24,17 +25,28 @@ function markMatches(text, pattern) {
   return line.innerHTML;
 }
 
-export const PdfPage = memo(function PdfPage({ page, frame, pattern }) {
+/** With `target`, passes the element that holds its excerpt to `onTargetFound`. */
+export const PdfPage = memo(function PdfPage({ page, frame, pattern, target, onTargetFound }) {
+  const pageRef = useRef(null);
+  const [textLayerCount, setTextLayerCount] = useState(0);
+  const countTextLayer = useCallback(() => setTextLayerCount((count) => count + 1), []);
+
+  useEffect(() => {
+    const element = target?.excerpt && findTextElement(pageRef.current, target.excerpt);
+    if (element) onTargetFound(target, element);
+  }, [target, textLayerCount, onTargetFound]);
+
   const renderText = useCallback(({ str }) => markMatches(str, pattern), [pattern]);
   const maxPixelRatio = Math.sqrt(MAX_CANVAS_PIXEL_COUNT / (frame.width * frame.height));
 
   return (
-    <div style={{ ...PAGE_STYLE, ...frame }}>
+    <div ref={pageRef} style={{ ...PAGE_STYLE, ...frame }}>
       <Page
         pageNumber={page}
         width={frame.width}
         devicePixelRatio={Math.min(window.devicePixelRatio, maxPixelRatio)}
         loading={null}
+        onRenderTextLayerSuccess={countTextLayer}
         customTextRenderer={pattern ? renderText : undefined}
       />
     </div>
