@@ -1,4 +1,4 @@
-"""The Celery application: `celery --app readback.worker worker --beat`."""
+"""The Celery application: `celery --app readback.worker worker` runs jobs, `... beat` schedules them."""
 
 import structlog
 from celery import Celery

@@ -107,11 +107,21 @@ def _create_document(
 def _get_or_create_category(session: Session, book: ParsedBook) -> Category:
     """A new Part of a known book joins the book's other Parts, whatever EASA now calls the domain."""
     book_codes = [part.code for part in book.parts]
-    return (
-        session.scalar(select(Category).join(Document).where(Document.code.in_(book_codes)).limit(1))
-        or session.scalar(select(Category).where(Category.name == book.category_name))
-        or Category(name=book.category_name, sort_order=session.scalar(select(func.count(Category.id))))
+    if category := session.scalar(
+        select(Category).join(Document).where(Document.code.in_(book_codes)).limit(1)
+    ):
+        return category
+    categories = session.scalars(select(Category).order_by(Category.sort_order)).all()
+    return next(
+        (category for category in categories if _is_same_domain(category.name, book.category_name)),
+        Category(name=book.category_name, sort_order=len(categories)),
     )
+
+
+def _is_same_domain(first_name: str, second_name: str) -> bool:
+    """EASA's history extends some names: "Initial Airworthiness and Environmental Protection"."""
+    short_name, long_name = sorted([first_name.casefold(), second_name.casefold()], key=len)
+    return long_name == short_name or long_name.startswith(f"{short_name} and ")
 
 
 def _find_adjacent_revisions(

@@ -119,6 +119,14 @@ def test_new_part_joins_the_category_of_its_book(publish_edition, session):
     assert session.scalars(select(Category.name)).all() == ["Air Operations"]
 
 
+def test_extended_domain_name_is_the_same_category(publish_edition, session):
+    publish_edition("Feb 2025", category_name="Initial Airworthiness")
+    publish_edition(
+        "Feb 2025", build_part(code="CS-E"), category_name="Initial Airworthiness and Environment"
+    )
+    assert session.scalars(select(Category.name)).all() == ["Initial Airworthiness"]
+
+
 @pytest.mark.parametrize(
     ("parts", "fields", "expected_message"),
     [
