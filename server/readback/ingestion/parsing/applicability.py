@@ -13,8 +13,8 @@ from readback.library.blocks import Block
 BRACKET_START = re.compile(r"\[[^\[\]]{0,60}?\bapplicable\b", re.IGNORECASE)
 OPEN_BRACKET = re.compile(rf"{BRACKET_START.pattern}[^\]]*$", re.IGNORECASE)
 DATED_BRACKET = re.compile(
-    rf"{BRACKET_START.pattern} (?:as )?(?P<bound>from|until) (?P<day>\d{{1,2}}) {MONTH_PATTERN} (?P<year>\d{{4}})"
-    r"[^\[\]]*\]?[.;]?$",
+    rf"{BRACKET_START.pattern} (?:as )?(?P<bound>from|until) "
+    rf"(?P<day>\d{{1,2}}) {MONTH_PATTERN} (?P<year>\d{{4}})[^\[\]]*\]?[.;]?$",
     re.IGNORECASE,
 )
 # Older books date a whole rule in its source line: "(deleted with ..., last day of application 7.9.2021)".

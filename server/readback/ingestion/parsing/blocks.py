@@ -105,7 +105,7 @@ class _BlockBuilder:
             self._append(Block(marker=marker.text, depth=self._push_indent(marker.x), page=page), is_purple)
 
         bracket_start = find_bracket(text)
-        if bracket_start != 0:
+        if markers or bracket_start != 0:
             body = text[:bracket_start].rstrip()
             block = Block(
                 text=body, page=page, page_breaks=[offset for offset in page_breaks if offset < len(body)]

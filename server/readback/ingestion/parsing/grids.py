@@ -14,6 +14,7 @@ from readback.ingestion.parsing.page_objects import Shape
 SNAP_TOLERANCE = 2.6
 MAX_PIECE_GAP = 3.4
 MIN_EDGE_LENGTH = 6.0
+MIN_RULED_SHARE = 0.85
 
 # A (row, column) pair.
 Position = tuple[int, int]
@@ -28,6 +29,11 @@ class Edge(NamedTuple):
 
     def covers(self, coordinate: float) -> bool:
         return self.start - SNAP_TOLERANCE <= coordinate <= self.end + SNAP_TOLERANCE
+
+    def separates(self, start: float, end: float) -> bool:
+        """Return whether the line runs along most of a cell's side, from `start` to `end`."""
+        overlap = min(end, self.end + SNAP_TOLERANCE) - max(start, self.start - SNAP_TOLERANCE)
+        return overlap >= MIN_RULED_SHARE * (end - start)
 
 
 class CellSpan(NamedTuple):
@@ -188,5 +194,5 @@ def _find_ruled_intervals(
         (positions.index(edge.position), index)
         for edge in edges
         for index in range(len(stops) - 1)
-        if edge.covers(stops[index]) and edge.covers(stops[index + 1])
+        if edge.separates(stops[index], stops[index + 1])
     }

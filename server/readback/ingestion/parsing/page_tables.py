@@ -97,7 +97,7 @@ def _build_cell(grid: Grid, span: CellSpan, runs: list[TextRun]) -> Cell:
 
 
 def _distribute_points(cell: Cell, grid: Grid, span: CellSpan) -> list[Cell]:
-    """Return the cell of each row of `span`: one point each if a lead-in has one per row, or else all of it."""
+    """Return the cell of each row of `span`: one point each if it lists one per row, or else all of it."""
     ranges = list(pairwise(grid.ys[span.first_row : span.last_row + 2]))
     lines_by_row = [[line for line in cell.lines if top <= line.baseline < bottom] for top, bottom in ranges]
     if (

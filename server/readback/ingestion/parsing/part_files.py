@@ -1,6 +1,7 @@
 """Cuts each Part's own PDF out of the book."""
 
 from collections.abc import Iterable, Sequence
+from io import BytesIO
 from pathlib import Path
 
 import pikepdf
@@ -41,7 +42,10 @@ def _write_part_file(
         with output.open_outline() as outline:
             outline.root.extend(_copy_outline(outline_items, pages_by_id))
         output.docinfo["/Title"] = f"{part.code}: {part.title}"
-        output.save(output_path, object_stream_mode=pikepdf.ObjectStreamMode.generate, deterministic_id=True)
+        # qpdf aborts the process when a write fails, as on a full disk, so it writes to memory only.
+        buffer = BytesIO()
+        output.save(buffer, object_stream_mode=pikepdf.ObjectStreamMode.generate, deterministic_id=True)
+    output_path.write_bytes(buffer.getbuffer())
 
 
 def _is_broken_link(annotation: pikepdf.Object, page_ids: set[ObjectId]) -> bool:

@@ -16,8 +16,8 @@ from readback.ingestion.parsing.headings import Heading
 from readback.ingestion.parsing.lines import Line
 
 FRONT_MATTER = re.compile(
-    r"easa erules|easy access rules|disclaimer|copyright|list of (?:revisions|abbreviations)|note from the editor"
-    r"|incorporated amendments|(?:table of )?contents|preamble",
+    r"easa erules|easy access rules|disclaimer|copyright|list of (?:revisions|abbreviations)"
+    r"|note from the editor|incorporated amendments|(?:table of )?contents|preamble",
     re.IGNORECASE,
 )
 CONTENTS = re.compile(r"table of contents", re.IGNORECASE)
@@ -31,7 +31,6 @@ REGULATION = re.compile(r"Regulations? \((?:EU|EC)\) (?:No )?(\d+/\d+)", re.IGNO
 TITLE_SEPARATOR = re.compile(r" [–—-] |: ")
 RULE_PREFIX = re.compile(r"([A-Z]+)\.")
 SAMPLE_SUFFIX = " (sample)"
-MAX_ROOT_LEVEL = 1
 TITLE_LINE_COUNT = 2
 
 
@@ -60,8 +59,10 @@ def split_into_parts(headings: Sequence[Heading], book_title: str) -> list[PartO
             group[0] = replace(root, level=-1)
         if parts and parts[-1].code == code:
             parts[-1].headings.extend(group)
-        else:
-            parts.append(PartOutline(code, title, regulation, group))
+            continue
+        if repeat_count := sum(part.code == code or part.code.startswith(f"{code} (") for part in parts):
+            code = f"{code} ({repeat_count + 1})"
+        parts.append(PartOutline(code, title, regulation, group))
     return parts
 
 
@@ -78,12 +79,11 @@ def _is_root_title(heading: Heading) -> bool:
 def _group_by_root(headings: Sequence[Heading]) -> list[list[Heading]]:
     """Start a group at each cover regulation and annex. These can be children of a regulation's heading."""
     groups: list[list[Heading]] = []
-    is_under_annex = False
+    is_under_regulation = False
     for heading in headings:
-        is_annex = bool(ANNEX.match(heading.title))
-        is_nested_annex = heading.level == MAX_ROOT_LEVEL and is_annex and not is_under_annex
         if heading.level == 0:
-            is_under_annex = is_annex
+            is_under_regulation = bool(COVER.match(heading.title))
+        is_nested_annex = heading.level == 1 and is_under_regulation and ANNEX.match(heading.title)
         if not groups or (_is_root_title(heading) and (heading.level == 0 or is_nested_annex)):
             groups.append([])
         groups[-1].append(heading)

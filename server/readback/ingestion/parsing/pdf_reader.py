@@ -18,8 +18,8 @@ from readback.ingestion.parsing.page_objects import read_page_objects
 MAX_PAGE_COUNT = 5000
 MAX_OUTLINE_DEPTH = 32
 PROBED_PAGE_COUNT = 10
-# EASA's own files can have a few pages fewer than their footer says.
-MAX_MISSING_PAGE_SHARE = 0.01
+# EASA's own files can have a few pages fewer than their footer says, or a broken outline entry.
+MAX_MISSING_SHARE = 0.005
 FILE_MARKER_SEARCH_LENGTH = 2048
 BOOK_TITLE = re.compile(r"Easy Access Rules\s+for\b.+?(?=\s*(?:EASA eRules|Powered by|$))", re.IGNORECASE)
 MAX_TITLE_LENGTH = 200
@@ -58,9 +58,9 @@ def read_book_info(path: Path) -> BookInfo:
         title = _find_title([_clean_text(document.get_metadata_value("Title")), *texts])
         if not footer or not title:
             raise BookError(
-                "The PDF is not an Easy Access Rules book: its first pages lack the title or EASA's eRules footer."
+                "The PDF is not an Easy Access Rules book: it lacks the title or EASA's eRules footer."
             )
-        if page_count < footer.page_total * (1 - MAX_MISSING_PAGE_SHARE):
+        if page_count < footer.page_total * (1 - MAX_MISSING_SHARE):
             raise BookError(
                 f"The PDF is an extract: it has {page_count:,} of the book's {footer.page_total:,} pages. "
                 "Use the whole book."
@@ -119,17 +119,18 @@ def _find_title(texts: list[str]) -> str | None:
 
 
 def _read_outline(document: pdfium.PdfDocument) -> list[OutlineEntry]:
-    entries = []
+    entries, unlinked_titles = [], []
     for bookmark in document.get_toc(max_depth=MAX_OUTLINE_DEPTH):
         destination = bookmark.get_dest()
         page_index = destination.get_index() if destination else None
         title = _clean_text(bookmark.get_title())
         if page_index is None or page_index >= len(document):
-            raise BookError(f"The PDF is an extract: it lacks the page of “{title}”. Use the whole book.")
-        mode, coordinates = destination.get_view()
-        y = 0.0
-        if mode == pdfium_c.PDFDEST_VIEW_XYZ and coordinates[1]:
-            y = document.get_page_size(page_index)[1] - coordinates[1]
-        if title:
+            unlinked_titles.append(title)
+        elif title:
+            mode, coordinates = destination.get_view()
+            has_y = mode == pdfium_c.PDFDEST_VIEW_XYZ and coordinates[1]
+            y = document.get_page_size(page_index)[1] - coordinates[1] if has_y else 0.0
             entries.append(OutlineEntry(title, bookmark.level, page_index + 1, y))
+    if len(unlinked_titles) > MAX_MISSING_SHARE * len(entries):
+        raise BookError(f"The PDF is an extract: it lacks “{unlinked_titles[0]}”. Use the whole book.")
     return entries

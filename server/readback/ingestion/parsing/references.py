@@ -23,7 +23,7 @@ PART_NAME = r"\(?Part[- ][A-Z\d]+\b\)?"
 BARE_CS_RULE = r"[A-Z]{1,4} \d+\b|\d+-\d+[A-Z]?\b"
 TARGET = rf"(?:{RULE}|{BARE_CS_RULE}|{PART_NAME}|(?:Subpart|Section|Chapter|Paragraphs?) {NUMBER}){POINTS}"
 CONNECTOR = r"(?:,? and | ?[,;&/] ?| to | of )"
-ITEM = rf"(?:{MATERIAL}(?: to)?[ .]?)*(?:point )?{TARGET}(?: \(Part[- ]\w+\))?"
+ITEM = rf"(?:Appendix to )?(?:{MATERIAL}(?: to)?[ .]?)*(?:point )?{TARGET}(?: \(Part[- ]\w+\))?"
 CONTINUATION = rf"{CONNECTOR}(?:{ITEM}|(?:\d+[a-z]?\b|(?=\()){POINTS}(?<![ ,;&/]))"
 MATERIAL_REFERENCE = re.compile(rf"(?:{MATERIAL} to \(\w\)\(\d\) of )?{ITEM}(?:{CONTINUATION})*")
 RULE_REFERENCE = re.compile(
@@ -36,7 +36,7 @@ SHORTHAND_NUMBERS = re.compile(
     r"(?P<stem>Article|[A-Z\d.]+\.)s? ?\d+(?P<rest>(?:(?:[&;] ?| and | to )\d+\b(?!\.))+)"
 )
 STRUCTURAL_REFERENCE = re.compile(r"(?:SUBPART|SECTION|CHAPTER) \w+", re.IGNORECASE)
-KIND_PREFIX = re.compile(r"(?:(?:Appendix|Annex) \w+ to )?(?P<kind>AMC|GM|CS)(?![a-z])")
+KIND_PREFIX = re.compile(r"(?:(?:Appendix|Annex) (?:\w+ )?to )?(?P<kind>AMC|GM|CS)(?![a-z])")
 MATERIAL_PREFIX = re.compile(rf"^({MATERIAL})\.?(?=[A-Z])")
 APPLICABILITY_SUFFIX = re.compile(r"\s*\[applicable (?:from|until)\b.*", re.IGNORECASE)
 TITLE_SEPARATORS = " -–—:.;"
@@ -71,7 +71,7 @@ def parse_heading(heading: str) -> HeadingText:
 
 
 def split_structural_title(title: str) -> tuple[str, str]:
-    """Return the reference and title for the text that stands directly under a subpart or a cover regulation."""
+    """Return the reference and title of text that stands directly under a subpart or a cover regulation."""
     if title.lower().startswith("cover regulation"):
         return "Recitals", ""
     match = STRUCTURAL_REFERENCE.match(title)

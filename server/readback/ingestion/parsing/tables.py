@@ -9,7 +9,7 @@ from readback.ingestion.parsing.wrapping import BROKEN_COMPOUND, CLAUSE_END
 
 MAX_HEADER_ROW_COUNT = 5
 MAX_HEADER_CELL_LENGTH = 160
-# A longer merged cell is prose: it stays in its first row and column.
+# A longer merged cell is prose: it is not repeated in the rows below.
 MAX_REPEATED_CELL_LENGTH = 400
 MIN_SPLIT_CELL_LENGTH = 60
 
@@ -73,15 +73,13 @@ class Table:
         for row_index, row in enumerate(self.rows):
             texts = [""] * len(columns)
             for cell in row:
-                is_repeatable = len(cell.text) <= MAX_REPEATED_CELL_LENGTH
-                if not cell.text or (cell in seen_cells and not is_repeatable):
+                if not cell.text or (cell in seen_cells and len(cell.text) > MAX_REPEATED_CELL_LENGTH):
                     continue
                 seen_cells.add(cell)
                 indexes = [index for index, column in enumerate(columns) if _covers(cell, column)]
-                spans_columns = (
-                    header_count and is_repeatable and not _is_label(cell, row, row_index < header_count)
-                )
-                for index in indexes if spans_columns else indexes[:1]:
+                if not header_count or _is_label(cell, row, is_header=row_index < header_count):
+                    indexes = indexes[:1]
+                for index in indexes:
                     texts[index] = f"{texts[index]} {cell.text}".lstrip()
             formatted_rows.append(texts)
         return formatted_rows
@@ -92,7 +90,7 @@ def _get_texts(row: Row) -> list[str]:
 
 
 def _is_label(cell: Cell, row: Row, is_header: bool) -> bool:
-    """Return whether `cell` names its row or the rows below. Any other cell holds for each column it covers."""
+    """Return whether `cell` names its row or the rows below, and so is no value of the columns it covers."""
     if is_header:
         return cell is row[0] and len(_get_texts(row)) == 1
     return cell is row[0] or (cell.is_bold and row[0].is_bold and len(row) == 2)
