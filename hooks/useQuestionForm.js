@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
 
 import { MAX_QUESTION_LENGTH, questionFormSchema } from '../utils/questionSchema';
-import { countCharacters } from '../utils/text';
+import { countCharacters, formatCount } from '../utils/text';
 
 const COUNTER_START_LENGTH = 900;
 
@@ -14,6 +14,7 @@ export function useQuestionForm(onSubmit) {
   });
   const { field, fieldState } = useController({ control, name: 'question' });
   const length = countCharacters(field.value.trim());
+  const isNearLimit = length >= COUNTER_START_LENGTH && length <= MAX_QUESTION_LENGTH;
 
   function changeQuestion(text) {
     field.onChange(text);
@@ -24,7 +25,7 @@ export function useQuestionForm(onSubmit) {
   return {
     question: field.value,
     error: fieldState.error?.message,
-    counter: length >= COUNTER_START_LENGTH ? `${length} / ${MAX_QUESTION_LENGTH}` : null,
+    counter: isNearLimit ? `${formatCount(MAX_QUESTION_LENGTH - length, 'character')} left` : null,
     changeQuestion,
     resetForm: reset,
     submitQuestion: handleSubmit(({ question }) =>

@@ -56,7 +56,7 @@ describe('question box', () => {
 
     await typeInto('Question', question);
 
-    expect(await screen.findByText(/Shorten your question to 1,000 characters/)).toBeOnTheScreen();
+    expect(await screen.findByText('1 character too long. The limit is 1,000.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Question')).toHaveDisplayValue(question);
   });
 

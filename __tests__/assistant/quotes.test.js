@@ -1,4 +1,5 @@
 // States that depend on the ranking, so they are rendered from given citations.
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { NavigationContainer, createNavigationContainerRef } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
@@ -53,6 +54,7 @@ function renderExchange(fields) {
           <Stack.Screen name="Answer">
             {() => <ExchangeView exchange={createExchange(fields)} />}
           </Stack.Screen>
+          <Stack.Screen name="Tabs">{() => null}</Stack.Screen>
           <Stack.Screen name="Reader">{() => null}</Stack.Screen>
         </Stack.Navigator>
       </NavigationContainer>
@@ -61,6 +63,8 @@ function renderExchange(fields) {
 }
 
 const renderBlocks = (blocks) => renderExchange({ citations: [createCitation({ blocks })] });
+
+beforeAll(() => Ionicons.loadFont());
 
 it('shows a streamed clause as plain text until its citation arrives', () => {
   renderExchange({ status: 'streaming', citations: [], streamedText: '(a) Fuel must suffice.' });
@@ -151,4 +155,15 @@ it('names a Part that is not loaded', () => {
   renderExchange({ status: 'no_source', citations: [], missingPart: 'Part-MED' });
 
   expect(screen.getByText(/Part-MED, which is not in this library/)).toBeOnTheScreen();
+});
+
+it('passes an unanswered question to Search', () => {
+  renderExchange({ status: 'no_source', citations: [] });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Search the library' }));
+
+  expect(navigation.getCurrentRoute().params).toEqual({
+    screen: 'Search',
+    params: { query: 'How much fuel?' },
+  });
 });

@@ -39,11 +39,7 @@ export function QuestionBox({
       value={form.question}
       onChangeText={form.changeQuestion}
       onSubmitEditing={() => !isBusy && form.submitQuestion()}
-      error={
-        isDisabled
-          ? null
-          : [form.error ?? error, form.error && form.counter].filter(Boolean).join(' · ')
-      }
+      error={isDisabled ? null : (form.error ?? error)}
       hint={reasonHint ?? form.counter ?? hint}
       fieldStyle={[styles.field, isDisabled && styles.disabledField]}
       style={{ minHeight, maxHeight: Math.max(height * MAX_HEIGHT_RATIO, minHeight ?? 0) }}
