@@ -18,6 +18,9 @@ from readback.updates.models import Notification
 
 logger = structlog.get_logger()
 
+# The app creates this channel before it registers a push token.
+ANDROID_CHANNEL_ID = "revisions"
+
 RECEIPT_DELAY = timedelta(minutes=15)
 RECEIPT_LIFETIME = timedelta(hours=24)
 INITIAL_BACKOFF = timedelta(minutes=1)
@@ -118,6 +121,7 @@ def _build_message(notification: Notification) -> push.PushMessage:
         data={"documentId": str(notification.document_id), "revisionId": str(notification.revision_id)},
         # Without a TTL, Apple can discard a message for a device that is offline, as in flight.
         ttl=int(NOTIFICATION_LIFETIME.total_seconds()),
+        channel_id=ANDROID_CHANNEL_ID,
     )
 
 

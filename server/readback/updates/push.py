@@ -31,6 +31,7 @@ class PushMessage(BaseModel):
     body: str
     data: dict[str, str]
     ttl: int
+    channel_id: str = Field(serialization_alias="channelId")
 
 
 class PushReceipt(BaseModel):
@@ -76,7 +77,7 @@ class ExpoPushSender:
 
     def send_messages(self, messages: Sequence[PushMessage]) -> list[PushTicket]:
         time.sleep(len(messages) / MAX_MESSAGES_PER_SECOND)
-        body = [message.model_dump() for message in messages]
+        body = [message.model_dump(by_alias=True) for message in messages]
         tickets = self._post_json("/--/api/v2/push/send", body, _TicketResponse).data
         if len(tickets) != len(messages):
             raise PushUnavailableError(f"{len(tickets)} tickets for {len(messages)} messages")

@@ -112,6 +112,11 @@ def test_turning_notifications_off_cancels_a_pending_one(device, session, outbox
     assert (expo_service.messages, outbox.count_rows()) == ([], 0)
 
 
+def test_message_names_the_apps_android_channel(device, outbox, expo_service):
+    outbox.send_notifications()
+    assert expo_service.messages[0]["channelId"] == "revisions"
+
+
 def test_access_token_is_sent(device, outbox, expo_service):
     outbox.send_notifications()
     assert expo_service.last_headers["Authorization"] == "Bearer access-token"
