@@ -1,6 +1,6 @@
-"""Turns typed text into weighted index terms."""
+"""Turns typed text into weighted index terms. Search and Ask share it."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 
 import numpy as np
@@ -13,7 +13,6 @@ from readback.retrieval.tokens import STOP_TERM_COUNT
 
 UNKNOWN_TERM = -1
 SYNONYM_WEIGHT = 0.5
-INHERITED_WEIGHT = 0.7
 MAX_CONCEPT_COUNT = 40
 MAX_CORRECTION_COUNT = 6
 
@@ -44,9 +43,7 @@ class TermQuery:
     weights: FloatArray
     """For each of `terms`. The concepts' weights sum to 1."""
     synonym_shares: FloatArray
-    """One row for each concept, one column for each of `terms`."""
-    own_concept_count: int
-    """The concepts after these are inherited from the previous question."""
+    """One row for each concept and one column for each of `terms`. The terms of one synonym sum to 1."""
 
     @property
     def concept_count(self) -> int:
@@ -56,49 +53,46 @@ class TermQuery:
     def concept_weights(self) -> FloatArray:
         return self.weights[: self.concept_count]
 
+    @property
+    def unit_weights(self) -> FloatArray:
+        """`weights`, scaled so that a product with a unit vector is a cosine."""
+        return self.weights / (np.sqrt(self.concept_weights @ self.concept_weights) or 1)
+
+
+def find_term(lexicon: Lexicon, word: str) -> int:
+    return lexicon.term_ids.get(convert_to_term(word), UNKNOWN_TERM)
+
 
 def read_words(lexicon: Lexicon, text: str) -> Words:
-    terms = []
-    attempt_count = corrected_count = 0
-    for word in split_words(text):
-        term = lexicon.term_ids.get(convert_to_term(word))
-        if term is None and attempt_count < MAX_CORRECTION_COUNT:
-            term = lexicon.correct_spelling(normalize_word(word))
-            attempt_count += 1
-            corrected_count += term is not None
-        terms.append(UNKNOWN_TERM if term is None else term)
-    return Words(terms, corrected_count)
+    """Look up each word, and correct the spelling of the first few unknown ones."""
+    words = split_words(text)
+    terms = [find_term(lexicon, word) for word in words]
+    unknown_positions = [position for position, term in enumerate(terms) if term == UNKNOWN_TERM]
+    for position in unknown_positions[:MAX_CORRECTION_COUNT]:
+        correction = lexicon.correct_spelling(normalize_word(words[position]))
+        terms[position] = UNKNOWN_TERM if correction is None else correction
+    return Words(terms, len(unknown_positions) - terms.count(UNKNOWN_TERM))
 
 
-def build_term_query(index: Index, terms: Sequence[int], inherited_terms: Sequence[int] = ()) -> TermQuery:
-    """Weight the content terms among `terms` and `inherited_terms`, and add their synonyms."""
-    own = _select_concepts(index, terms)
-    concepts = list(dict.fromkeys(own + _select_concepts(index, inherited_terms)))
+def build_term_query(index: Index, terms: Sequence[int], emphases: Mapping[int, float]) -> TermQuery:
+    """Weight the content terms among `terms` and add their synonyms. `emphases` scales single terms."""
+    concepts = list(dict.fromkeys(term for term in terms if term >= STOP_TERM_COUNT))
+    if len(concepts) > MAX_CONCEPT_COUNT:
+        concepts = sorted(concepts, key=lambda term: -index.term_weights[term])[:MAX_CONCEPT_COUNT]
     columns = {term: column for column, term in enumerate(concepts)}
+    scales = {term: emphases.get(term, 1) for term in concepts}
     shares: dict[tuple[int, int], float] = {}
-    sequence = [*terms, UNKNOWN_TERM, *inherited_terms]
-    for start, end, equivalents in index.lexicon.find_synonyms(sequence):
-        rows = [concepts.index(term) for term in sequence[start:end] if term in concepts]
-        for equivalent in equivalents:
+    for phrase, equivalent in index.lexicon.find_synonyms(terms):
+        for concept in set(phrase).intersection(concepts):
             for term in equivalent:
-                column = columns.setdefault(term, len(columns))
-                for row in rows:
-                    shares[row, column] = max(shares.get((row, column), 0), 1 / len(equivalent))
+                position = columns[concept], columns.setdefault(term, len(columns))
+                shares[position] = max(shares.get(position, 0), 1 / len(equivalent))
+                scale = SYNONYM_WEIGHT * scales[concept] / len(equivalent) ** 0.5
+                scales[term] = max(scales.get(term, 0), scale)
 
     all_terms = np.array(list(columns), np.intp)
     synonym_shares = np.zeros((len(concepts), len(columns)), np.float32)
     for position, share in shares.items():
         synonym_shares[position] = share
-    emphasis = np.where(np.arange(len(concepts)) < len(own), 1, INHERITED_WEIGHT)
-    synonym_emphasis = (emphasis[:, None] * np.sqrt(synonym_shares[:, len(concepts) :])).max(
-        axis=0, initial=0
-    )
-    weights = index.term_weights[all_terms] * np.concatenate([emphasis, SYNONYM_WEIGHT * synonym_emphasis])
-    return TermQuery(all_terms, weights / (weights[: len(concepts)].sum() or 1), synonym_shares, len(own))
-
-
-def _select_concepts(index: Index, terms: Sequence[int]) -> list[int]:
-    concepts = list(dict.fromkeys(term for term in terms if term >= STOP_TERM_COUNT))
-    if len(concepts) > MAX_CONCEPT_COUNT:
-        return sorted(concepts, key=lambda term: -index.term_weights[term])[:MAX_CONCEPT_COUNT]
-    return concepts
+    weights = index.term_weights[all_terms] * list(scales.values())
+    return TermQuery(all_terms, weights / (weights[: len(concepts)].sum() or 1), synonym_shares)

@@ -16,7 +16,7 @@ SparseMatrix = Any
 """A `scipy.sparse.csr_array`. SciPy ships no type information."""
 
 
-def compute_offsets(lengths: Sequence[int] | IntArray) -> IntArray:
+def compute_offsets(lengths: Sequence[int] | IntArray | BoolArray) -> IntArray:
     return np.concatenate([[0], np.cumsum(lengths, dtype=np.int64)])
 
 
@@ -81,6 +81,9 @@ class Postings:
             columns.indptr.astype(np.int64), columns.indices.astype(np.int32), weights, matrix.shape[0]
         )
 
+    def count_items(self, term: int) -> int:
+        return int(self.offsets[term + 1] - self.offsets[term])
+
     def gather_terms(self, terms: IntArray) -> tuple[IntArray, FloatArray, IntArray]:
         """Return the items and weights of all `terms`, and the number of entries of each term."""
         starts, ends = self.offsets[terms], self.offsets[terms + 1]
@@ -97,7 +100,7 @@ class Postings:
     def build_submatrix(self, terms: IntArray, items: IntArray) -> FloatArray:
         """Return the weights with one row per term and one column per distinct item."""
         # Column 0 collects the entries of all other items.
-        columns = np.zeros(self.item_count, np.int16)
+        columns = np.zeros(self.item_count, np.int32)
         columns[items] = np.arange(1, len(items) + 1)
         entry_items, weights, lengths = self.gather_terms(terms)
         matrix = np.zeros((len(terms), len(items) + 1), np.float32)

@@ -1,72 +1,85 @@
-"""The first stage: scores every rule cheaply, and picks the passages that the ranker compares."""
+"""Collects all that is known about a question's candidate passages before any learned weight is applied."""
 
 from dataclasses import dataclass
-from datetime import date
 
 import numpy as np
 
-from readback.retrieval.analysis import TermQuery
-from readback.retrieval.arrays import FloatArray, IntArray, compute_group_maxima, select_largest
+from readback.retrieval.arrays import FloatArray, IntArray
+from readback.retrieval.evidence import compute_library_evidence, compute_word_evidence, find_missing_part
+from readback.retrieval.facets import compare_facets
+from readback.retrieval.features import compute_features
 from readback.retrieval.index import Index
+from readback.retrieval.matching import match_query, select_passages
+from readback.retrieval.named_rules import NamedRule, find_named_paragraph, rank_named_sections
+from readback.retrieval.questions import AnalyzedQuestion
 
-CANDIDATE_RULE_COUNT = 24
-MAX_PASSAGES_PER_RULE = 10
-SIMILAR_QUERY_COUNT = 200
-TOP_PASSAGE_COUNT = 100
+# These bonuses are added to the ranker's score, in which 1 multiplies a passage's odds by e.
+USER_SCOPE_BONUS = 1.0
+HINTED_RULE_BONUS = 6.0
+NAMED_RULE_BONUS = 40.0
+NAMED_SECTION_BONUS = 10.0
+NAMED_PARAGRAPH_BONUS = 10.0
+FIRST_PASSAGE_BONUS = 8.0
 
 
 @dataclass(frozen=True)
-class Matches:
-    """Scores of every rule and passage for one query, each between 0 and about 1."""
-
-    rule_contents: FloatArray
-    rule_queries: FloatArray
-    rule_best_queries: FloatArray
-    rule_best_passages: FloatArray
-    passage_contents: FloatArray
-    passage_best_queries: FloatArray
-    similar_queries: IntArray
-    similarities: FloatArray
-
-    def combine_rule_scores(self) -> FloatArray:
-        return self.rule_contents + self.rule_queries + self.rule_best_queries + self.rule_best_passages
+class Candidates:
+    question: AnalyzedQuestion
+    passages: IntArray
+    rules: IntArray
+    feature_names: list[str]
+    features: FloatArray
+    """One row for each feature and one column for each passage."""
+    bonuses: FloatArray
+    """For what the user said outright: a reference, or a scope in Settings."""
+    evidence: dict[str, float]
+    missing_part: str | None
+    """The Part to name if the library turns out not to answer the question."""
 
 
-def match_query(index: Index, query: TermQuery) -> Matches:
-    rule_count = len(index.rules.rows)
-    cosines = index.queries.vectors.score_items(query.terms, query.weights)
-    similar_queries = select_largest(cosines, SIMILAR_QUERY_COUNT)
-    similarities = cosines[similar_queries] / (np.linalg.norm(query.concept_weights) or 1)
-    linked_passages, owners = index.queries.passages.gather_rows(similar_queries)
-    passage_contents = index.passages.contents.score_items(query.terms, query.weights)
-    top_passages = select_largest(passage_contents, TOP_PASSAGE_COUNT)
-    return Matches(
-        rule_contents=index.rules.contents.score_items(query.terms, query.weights),
-        rule_queries=index.rules.queries.score_items(query.terms, query.weights),
-        rule_best_queries=compute_group_maxima(
-            index.queries.rules[similar_queries], similarities, rule_count
-        ),
-        rule_best_passages=compute_group_maxima(
-            index.passages.rules[top_passages], passage_contents[top_passages], rule_count
-        ),
-        passage_contents=passage_contents,
-        passage_best_queries=compute_group_maxima(
-            linked_passages, similarities[owners], len(passage_contents)
-        ),
-        similar_queries=similar_queries,
-        similarities=similarities,
+def collect_candidates(index: Index, question: AnalyzedQuestion) -> Candidates:
+    matches = match_query(index, question.query)
+    passages = select_passages(index, question, matches)
+    features = compute_features(index, question, matches, passages)
+    return Candidates(
+        question=question,
+        passages=passages,
+        rules=index.passages.rules[passages],
+        feature_names=list(features),
+        features=np.array(list(features.values()), np.float32),
+        bonuses=_compute_bonuses(index, question, passages),
+        evidence=compute_word_evidence(index, question) | compute_library_evidence(index, question, matches),
+        missing_part=find_missing_part(index, question, matches),
     )
 
 
-def select_candidates(index: Index, matches: Matches, named_rules: list[int], today: date) -> IntArray:
-    """Return the best passages in force of the best rules and of `named_rules`."""
-    rule_scores = matches.combine_rule_scores() * index.rules.is_loaded
-    rule_scores[named_rules] = np.inf
-    passages, owners = index.rules.passages.gather_rows(select_largest(rule_scores, CANDIDATE_RULE_COUNT))
-    is_usable = index.passages.check_in_force(passages, today) & index.passages.is_quotable[passages]
-    passages, owners = passages[is_usable], owners[is_usable]
-    scores = matches.passage_contents[passages] + matches.passage_best_queries[passages]
-    order = np.lexsort((-scores, owners))
-    ranks_in_rule = np.arange(len(order)) - np.searchsorted(owners, owners)
-    candidates: IntArray = passages[order[ranks_in_rule < MAX_PASSAGES_PER_RULE]]
-    return candidates
+def _compute_bonuses(index: Index, question: AnalyzedQuestion, passages: IntArray) -> FloatArray:
+    has_scope, has_other_scope = compare_facets(question.user_facets, index.passages.facets[passages])
+    bonuses: FloatArray = USER_SCOPE_BONUS * has_scope - USER_SCOPE_BONUS * has_other_scope
+    if question.hinted_rules:
+        bonuses += HINTED_RULE_BONUS * np.isin(index.passages.rules[passages], question.hinted_rules)
+    for named_rule in question.named_rules:
+        bonuses = np.maximum(bonuses, _compute_reference_bonuses(index, question, named_rule, passages))
+    return bonuses
+
+
+def _compute_reference_bonuses(
+    index: Index, question: AnalyzedQuestion, named_rule: NamedRule, passages: IntArray
+) -> FloatArray:
+    reference = named_rule.reference
+    fits = rank_named_sections(index, named_rule)
+    best_fit = max(fits.values(), default=0)
+    best_sections = [section for section, fit in fits.items() if fit == best_fit]
+    sections = index.passages.sections[passages]
+    bonuses: FloatArray = NAMED_RULE_BONUS * np.isin(sections, list(fits))
+    has_other_words = question.query.concept_count > 0
+    # With other words and a plain reference, the answer may as well stand in the rule's AMC or GM.
+    if reference.kind or reference.paragraph or not has_other_words:
+        bonuses += NAMED_SECTION_BONUS * np.isin(sections, best_sections)
+    for section in best_sections:
+        paragraph = [] if reference.kind else find_named_paragraph(index, section, reference.paragraph)
+        bonuses += NAMED_PARAGRAPH_BONUS * np.isin(passages, paragraph)
+        if not has_other_words:
+            is_eligible = np.isin(passages, paragraph) if paragraph else sections == section
+            bonuses[np.flatnonzero(is_eligible)[:1]] += FIRST_PASSAGE_BONUS
+    return bonuses

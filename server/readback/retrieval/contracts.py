@@ -32,17 +32,21 @@ class RetrievedPassage:
     row_range: tuple[int, int] | None
     """The matching rows, end exclusive, when the passage is one part of a long table."""
     score: float
-    """Calibrated probability that the library answers the question with this passage."""
+    """Calibrated probability that the library answers the question, lowered for a worse passage."""
     share: float
     """The ranker's probability that this is the best passage of all candidates."""
     scopes: frozenset[str]
     """The kinds of operation and aircraft that the passage is specific to."""
+    ended_notice: str | None = None
+    """For the user, when the question names a rule that has ended."""
 
 
 @dataclass(frozen=True)
 class Retrieval:
     passages: tuple[RetrievedPassage, ...] = ()
-    """Best first. Each is in force and scores at least `MIN_PASSAGE_SCORE`."""
+    """Best first. Each scores at least `MIN_PASSAGE_SCORE`, and is in force unless its rule was named."""
+    confidence: float = 0
+    """Calibrated probability that the first passage belongs to the right rule."""
     missing_part: str | None = None
     """Code of the Part that matches best but is not in the library; `passages` is then empty."""
     term_weights: Mapping[str, float] = field(default_factory=dict)

@@ -3,8 +3,8 @@
 from collections.abc import Sequence
 from typing import Literal, NamedTuple
 
+from readback.retrieval.corpus import split_library
 from readback.retrieval.expansion_data import ExpansionQuery
-from readback.retrieval.index_builder import split_library
 from readback.retrieval.sources import SourceSection
 
 

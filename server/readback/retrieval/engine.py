@@ -1,108 +1,98 @@
-"""Answers `retrieve_passages`: analysis, candidates, ranking and calibration."""
+"""Retrieves the passages that answer a question."""
+
+from collections.abc import Sequence
+from datetime import date
 
 import numpy as np
+from scipy.special import expit, logit
 
-from readback.retrieval.arrays import IntArray
-from readback.retrieval.candidates import match_query, select_candidates
-from readback.retrieval.contracts import (
-    MAX_PASSAGE_COUNT,
-    MIN_PASSAGE_SCORE,
-    Question,
-    Retrieval,
-    RetrievedPassage,
-)
-from readback.retrieval.facets import compare_facets, convert_facets_to_scopes
-from readback.retrieval.features import compute_features
+from readback.retrieval.candidates import collect_candidates
+from readback.retrieval.contracts import MIN_PASSAGE_SCORE, Question, Retrieval, RetrievedPassage
+from readback.retrieval.ended_rules import find_ended_notice
+from readback.retrieval.facets import convert_facets_to_scopes
+from readback.retrieval.follow_ups import compute_follow_up_features, select_context
 from readback.retrieval.index import Index
-from readback.retrieval.named_rules import find_named_paragraph, rank_named_sections
+from readback.retrieval.model import RankingModel, Weights, compute_logit, load_ranking_model
 from readback.retrieval.questions import analyze_question
+from readback.retrieval.ranking import Ranking, estimate_probabilities, rank_candidates
 
-WEIGHTS = {
-    "rule_contents": 3,
-    "rule_queries": 6,
-    "rule_best_query": 4,
-    "passage_contents": 8,
-    "passage_best_query": 2,
-    "facet_match": 0.5,
-    "facet_conflict": -1.5,
-    "log_query_count": 0.5,
-    "is_amc": -0.6,
-    "is_gm": -0.9,
-    "is_authority_rule": -1,
-    "is_syllabus": -1.5,
-}
+# A passage that the ranker finds e times less likely than the first loses this much of its log odds.
+SCORE_DECAY = 0.5
 
 
-def retrieve_passages(index: Index | None, question: Question) -> Retrieval:
+def retrieve_passages(
+    index: Index | None, question: Question, model: RankingModel | None = None
+) -> Retrieval:
+    """Return the passages that answer `question`. `model` replaces the shipped weights, for evaluation."""
     if index is None:
         return Retrieval()
-    analyzed = analyze_question(index, question)
-    matches = match_query(index, analyzed.query)
-    named = next((rule for rule in analyzed.named_rules if not rule.is_ambiguous), None)
-    passages = select_candidates(index, matches, named.rules if named else [], question.today)
-    query_scores = matches.rule_queries + matches.rule_best_queries
-    best_rule = named.rules[0] if named else int(query_scores.argmax())
-    part = index.rules.parts[best_rule]
-    margin = query_scores[best_rule] - (query_scores * index.rules.is_loaded).max()
-    if part >= len(index.documents) and (named or (query_scores[best_rule] > 0.9 and margin > 0.3)):
-        return Retrieval(missing_part=index.rules.rows[best_rule].document_code)
-    if not len(passages):
-        return Retrieval()
-    features = compute_features(index, analyzed, matches, passages)
-    scores = sum(weight * features[name] for name, weight in WEIGHTS.items())
-    is_match, is_conflict = compare_facets(analyzed.user_facets, index.passages.facets[passages])
-    scores = scores + 0.5 * is_match - is_conflict
-    if named:
-        fits = rank_named_sections(index, named)
-        scores += [10 + fits[s] if s in fits else 0 for s in index.passages.sections[passages].tolist()]
-        paragraph = (
-            find_named_paragraph(index, max(fits, key=fits.__getitem__), named.reference.paragraph)
-            if fits
-            else []
-        )
-        scores += 10 * np.isin(passages, paragraph)
-    order = np.argsort(-scores)[:MAX_PASSAGE_COUNT]
-    shares = np.exp(scores - scores.max()) / np.exp(scores - scores.max()).sum()
-    odds = index.term_log_odds[analyzed.words.content_terms].sum()
-    logit = 4.0 if named else 0.6 * (scores.max() - 7) + 0.5 * odds - analyzed.words.unknown_count
-    calibrated = 1 / (1 + np.exp(-(logit + 0.5 * (scores - scores.max()))))
-    query = analyzed.query
+    model = model or load_ranking_model()
+    ranking = _choose_reading(index, question, model)
+    probabilities = estimate_probabilities(ranking, model)
+    if probabilities.is_answerable < MIN_PASSAGE_SCORE:
+        is_part_missing = probabilities.is_in_library < MIN_PASSAGE_SCORE <= probabilities.is_regulatory
+        return Retrieval(missing_part=ranking.candidates.missing_part if is_part_missing else None)
+
+    analyzed = ranking.candidates.question
+    log_ratios = np.log(np.maximum(ranking.priorities / ranking.priorities[0], np.finfo(float).tiny))
+    scores = expit(logit(probabilities.is_answerable) + SCORE_DECAY * log_ratios)
+    results = zip(ranking.passages.tolist(), scores.tolist(), ranking.shares.tolist(), strict=True)
+    first_rule = int(index.passages.rules[ranking.passages[0]])
+    reference = next((named.reference for named in analyzed.named_rules if first_rule in named.rules), None)
+    terms = [index.lexicon.terms[term] for term in analyzed.query.terms.tolist()]
     return Retrieval(
         passages=tuple(
-            _describe_passage(index, int(passages[i]), float(calibrated[i]), float(shares[i]), question)
-            for i in order
-            if calibrated[i] >= MIN_PASSAGE_SCORE
+            _describe_passage(index, passage, score, share, question.today)
+            for passage, score, share in results
+            if score >= MIN_PASSAGE_SCORE
         ),
-        term_weights={
-            index.lexicon.terms[t]: float(w) for t, w in zip(query.terms, query.weights, strict=True)
-        },
-        named_reference=index.rules.rows[named.rules[0]].ref if named else None,
-        named_paragraph=named.reference.paragraph if named else (),
+        confidence=probabilities.is_answerable * probabilities.is_correct,
+        term_weights=dict(zip(terms, analyzed.query.weights.tolist(), strict=True)),
+        named_reference=index.rules.rows[first_rule].ref if reference else None,
+        named_paragraph=reference.paragraph if reference else (),
         is_definition_question=analyzed.asks_definition,
         is_follow_up=analyzed.is_follow_up,
         chosen_scopes=convert_facets_to_scopes(analyzed.facets),
     )
 
 
+def rank_question(index: Index, question: Question, context: Sequence[str], ranker: Weights) -> Ranking:
+    return rank_candidates(collect_candidates(index, analyze_question(index, question, context)), ranker)
+
+
+def _choose_reading(index: Index, question: Question, model: RankingModel) -> Ranking:
+    """Rank the question alone and with the previous subject, and keep the likelier reading."""
+    standalone = rank_question(index, question, [], model.ranker)
+    context = select_context(question.text, question.previous_texts)
+    if not context or standalone.candidates.question.named_rules:
+        return standalone
+    in_context = rank_question(index, question, context, model.ranker)
+    features = compute_follow_up_features(question.text, standalone, in_context)
+    return in_context if compute_logit(model.is_follow_up, features) > 0 else standalone
+
+
 def _describe_passage(
-    index: Index, passage: int, score: float, share: float, question: Question
+    index: Index, passage: int, score: float, share: float, today: date
 ) -> RetrievedPassage:
     table = index.passages
+    section = index.sections.rows[table.sections[passage]]
+    rule = index.rules.rows[table.rules[passage]]
     block_start, block_end = table.block_ranges[passage].tolist()
     first_row, end_row = table.row_ranges[passage].tolist()
-    today = question.today.toordinal()
+    # Future text takes the lead-in of its own first day.
+    day = max(today.toordinal(), table.applicability[0, passage])
+    lead_ins = table.lead_ins[passage].tolist()
     return RetrievedPassage(
-        section_id=index.sections.rows[table.sections[passage]].id,
-        rule_key=" ".join(index.rules.rows[table.rules[passage]]),
+        section_id=section.id,
+        rule_key=" ".join(rule),
         block_start=block_start,
         block_end=block_end,
         lead_in_blocks=tuple(
-            block
-            for block, first_day, last_day in table.lead_ins[passage].tolist()
-            if first_day <= today <= last_day
+            block for block, first_day, last_day in lead_ins if first_day <= day <= last_day
         ),
         row_range=(first_row, end_row) if end_row else None,
         score=score,
         share=share,
         scopes=convert_facets_to_scopes(int(table.facets[passage])),
+        ended_notice=find_ended_notice(rule, section.title),
     )

@@ -8,6 +8,8 @@ from pathlib import Path
 DATA_DIRECTORY = Path(__file__).parent / "data"
 QUERY_DIRECTORY_NAME = "expansion_queries"
 RANKING_MODEL_PATH = DATA_DIRECTORY / "ranking_model.json"
+DOCUMENT_NAMES = {"Cover": "Cover Regulation", "Part-21-Light": "Part-21 Light"}
+"""The words of a document code that a query file's name spells differently."""
 
 
 @dataclass(frozen=True)
@@ -60,4 +62,6 @@ def _read_rows(path: Path) -> list[dict[str, str]]:
 def _get_document_code(path: Path) -> str:
     """Return `965/2012 Annex I` for `965-2012_Annex-I.tsv`, and `Part-ORO` for `Part-ORO.tsv`."""
     regulation, _, name = path.stem.partition("_")
-    return f"{regulation.replace('-', '/')} {name.replace('-', ' ')}" if name else path.stem
+    if not name:
+        return DOCUMENT_NAMES.get(path.stem, path.stem)
+    return f"{regulation.replace('-', '/')} {DOCUMENT_NAMES.get(name, name.replace('-', ' '))}"

@@ -26,7 +26,7 @@ class Facet:
 
 def _load_facets() -> list[Facet]:
     dimensions = tomllib.loads((DATA_DIRECTORY / "facets.toml").read_text(encoding="utf-8"))
-    entries = [(dimension, *entry) for dimension, facets in dimensions.items() for entry in facets.items()]
+    entries = [(dimension, name, facets[name]) for dimension, facets in dimensions.items() for name in facets]
     return [
         Facet(
             name,
@@ -67,6 +67,15 @@ def merge_facets(preferred: int, fallback: int) -> int:
     return preferred | sum(fallback & mask for mask in DIMENSION_MASKS.values() if not preferred & mask)
 
 
+def remove_overridden_words(question: str, overriding: int) -> str:
+    """Remove the words that choose another facet than `overriding`: "aeroplane", given "helicopter"."""
+    question = question.lower()
+    for facet in FACETS:
+        if overriding & DIMENSION_MASKS[facet.dimension] and not overriding & facet.bit:
+            question = facet.question_pattern.sub(" ", question)
+    return question
+
+
 def convert_scopes_to_facets(scopes: Iterable[str]) -> int:
     return sum(SCOPE_BITS[scope] for scope in set(scopes))
 
@@ -82,3 +91,10 @@ def compare_facets(chosen: int, item_facets: IntArray) -> tuple[BoolArray, BoolA
         if chosen & mask:
             has_conflict |= (item_facets & mask > 0) & (item_facets & (chosen & mask) == 0)
     return item_facets & chosen > 0, has_conflict
+
+
+def check_unasked_aircraft(chosen: int, item_facets: IntArray) -> BoolArray:
+    """Return which items are only for helicopters, drones and the like, when `chosen` has no aircraft."""
+    aircraft = item_facets & (0 if chosen & DIMENSION_MASKS["aircraft"] else DIMENSION_MASKS["aircraft"])
+    is_unasked: BoolArray = (aircraft > 0) & (aircraft & SCOPE_BITS[Scope.AEROPLANE] == 0)
+    return is_unasked

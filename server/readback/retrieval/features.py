@@ -1,28 +1,114 @@
-"""The ranker's features: one value for each candidate passage."""
+"""The ranker's features. Each has one value for every candidate passage."""
 
 import numpy as np
 
 from readback.retrieval.analysis import TermQuery
-from readback.retrieval.arrays import FloatArray, IntArray, Postings
-from readback.retrieval.candidates import Matches
-from readback.retrieval.facets import compare_facets
+from readback.retrieval.arrays import BoolArray, FloatArray, IntArray
+from readback.retrieval.facets import check_unasked_aircraft, compare_facets
 from readback.retrieval.index import Index
+from readback.retrieval.matching import Matches
 from readback.retrieval.questions import AnalyzedQuestion
 from readback.retrieval.traits import TRAIT_NAMES
 
+SYNONYM_MATCH_FACTOR = 0.8
 
-def compute_features(index: Index, question: AnalyzedQuestion, matches: Matches, passages: IntArray) -> dict:
-    query = question.query
+Features = dict[str, FloatArray | BoolArray]
+
+
+def compute_features(
+    index: Index, question: AnalyzedQuestion, matches: Matches, passages: IntArray
+) -> Features:
     rules = index.passages.rules[passages]
-    traits = dict(zip(TRAIT_NAMES, index.passages.traits[passages].T, strict=True))
-    has_facet, has_conflict = compare_facets(question.facets, index.passages.facets[passages])
-    return traits | {
+    traits: Features = dict(zip(TRAIT_NAMES, index.passages.traits[passages].T, strict=True))
+    headings = _compare_headings(index, question.query, passages)
+    return {
+        **traits,
+        **headings,
+        **_compare_concepts(index, question, passages),
+        **_compare_scopes(index, question, passages),
+        "log_rule_query_count": np.log1p(index.rules.query_counts[rules]),
+        "log_rule_passage_count": np.log(np.diff(index.rules.passages.offsets)[rules]),
+        "log_passage_query_count": np.log1p(index.passages.query_counts[passages]),
+        "rule_embedding": matches.rule_embeddings[rules],
         "rule_contents": matches.rule_contents[rules],
         "rule_queries": matches.rule_queries[rules],
         "rule_best_query": matches.rule_best_queries[rules],
+        "rule_votes": matches.rule_votes[rules],
+        "part_votes": np.sqrt(matches.part_votes)[index.passages.documents[passages]],
+        "passage_embedding": index.embeddings.passages[passages] @ matches.embedding,
         "passage_contents": matches.passage_contents[passages],
         "passage_best_query": matches.passage_best_queries[passages],
+        "defined_term_match": traits["is_definition"] * headings["heading_cosine"],
+        "asked_definition": traits["is_definition"] * question.asks_definition,
+        "asked_defined_term": traits["is_definition"]
+        * headings["heading_coverage"]
+        * question.asks_definition,
+        "asked_duration": traits["has_duration"] * question.asks_duration,
+        "asked_quantity": np.maximum(traits["has_quantity"], traits["is_table"]) * question.asks_quantity,
+    }
+
+
+def _compare_concepts(index: Index, question: AnalyzedQuestion, passages: IntArray) -> Features:
+    """A `match` weighs how strongly each concept occurs; a `coverage` only whether it does."""
+    query = question.query
+    rules, rule_columns = np.unique(index.passages.rules[passages], return_inverse=True)
+    contents = _match_concepts(query, index.passages.contents.build_submatrix(query.terms, passages))
+    queries = _match_concepts(query, index.passages.queries.build_submatrix(query.terms, passages))
+    rule_contents = _match_concepts(query, index.rules.contents.build_submatrix(query.terms, rules))
+    rule_queries = _match_concepts(query, index.rules.queries.build_submatrix(query.terms, rules))
+    weights = query.concept_weights
+    own_weights = weights * np.isin(query.terms[: query.concept_count], question.words.terms)
+    own_weights /= own_weights.sum() or 1
+    in_passage = _convert_to_presence(np.maximum(contents, queries))
+    in_rule = _convert_to_presence(np.maximum(rule_contents, rule_queries))
+    return {
+        "passage_text_coverage": weights @ _convert_to_presence(contents),
+        "passage_query_match": weights @ queries,
+        "passage_coverage": weights @ in_passage,
+        "own_word_coverage": own_weights @ in_passage,
+        "passage_or_rule_query_match": weights @ np.maximum(contents, rule_queries[:, rule_columns]),
+        "rule_query_coverage": (weights @ _convert_to_presence(rule_queries))[rule_columns],
+        "rule_coverage": (weights @ in_rule)[rule_columns],
+        "rarest_missing_concept": (weights[:, None] * (1 - in_rule)).max(axis=0, initial=0)[rule_columns],
+    }
+
+
+def _match_concepts(query: TermQuery, term_matches: FloatArray) -> FloatArray:
+    """Reduce one row for each term to one for each concept: its own term's match, or its synonyms'."""
+    synonym_matches = np.minimum(query.synonym_shares @ term_matches, term_matches.max(axis=0, initial=0))
+    matches: FloatArray = np.maximum(
+        term_matches[: query.concept_count], SYNONYM_MATCH_FACTOR * synonym_matches
+    )
+    return matches
+
+
+def _convert_to_presence(matches: FloatArray) -> FloatArray:
+    """One use of a word in a text of typical length gives 1, and one in a very long text less."""
+    return np.minimum(matches * 4, 1)
+
+
+def _compare_headings(index: Index, query: TermQuery, passages: IntArray) -> Features:
+    """A `coverage` is the share of the heading that the question uses."""
+    sections, section_columns = np.unique(index.passages.sections[passages], return_inverse=True)
+    titles = index.sections.titles.build_submatrix(query.terms, sections)[:, section_columns]
+    headings = index.passages.headings.build_submatrix(query.terms, passages)
+    weights = query.unit_weights
+    return {
+        "title_cosine": weights @ titles,
+        "title_coverage": (titles**2).sum(axis=0),
+        "heading_cosine": weights @ headings,
+        "heading_coverage": (headings**2).sum(axis=0),
+    }
+
+
+def _compare_scopes(index: Index, question: AnalyzedQuestion, passages: IntArray) -> Features:
+    facets = index.passages.facets[passages]
+    has_facet, has_conflict = compare_facets(question.facets, facets)
+    is_named_part = np.zeros(len(index.part_codes), bool)
+    is_named_part[question.named_parts] = True
+    return {
         "facet_match": has_facet,
         "facet_conflict": has_conflict,
-        "log_query_count": np.log1p(index.rules.query_counts[rules]),
+        "unasked_aircraft": check_unasked_aircraft(question.facets | question.user_facets, facets),
+        "is_named_part": is_named_part[index.passages.documents[passages]],
     }

@@ -5,19 +5,17 @@ from datetime import date
 from typing import NamedTuple
 from uuid import UUID
 
-import numpy as np
-
 from readback.library.blocks import SectionKind
 from readback.retrieval.arrays import BoolArray, FloatArray, IntArray, Postings, RaggedArray
+from readback.retrieval.embeddings import Embeddings
 from readback.retrieval.lexicon import Lexicon
+from readback.retrieval.references import MarkerPath
+from readback.retrieval.rule_catalog import Rule
 from readback.retrieval.sources import SourceDocument
 from readback.retrieval.tokens import PhraseIndex
 
-FORMAT_VERSION = 1
+FORMAT_VERSION = 2
 """Increase it when a class of the index, or the way that text becomes terms or passages, changes."""
-
-FIRST_DAY = date.min.toordinal()
-LAST_DAY = date.max.toordinal()
 
 
 class IndexedSection(NamedTuple):
@@ -28,18 +26,9 @@ class IndexedSection(NamedTuple):
     kind: SectionKind
 
 
-class Rule(NamedTuple):
-    """A rule with its AMC and GM. One that only has expansion queries has no passages."""
-
-    document_code: str
-    ref: str
-
-
 @dataclass(frozen=True)
 class SectionTable:
     rows: list[IndexedSection]
-    documents: IntArray
-    rules: IntArray
     passage_offsets: IntArray
     titles: Postings
     title_phrases: PhraseIndex
@@ -47,6 +36,7 @@ class SectionTable:
 
 @dataclass(frozen=True)
 class PassageTable:
+    documents: IntArray
     sections: IntArray
     rules: IntArray
     block_ranges: IntArray
@@ -58,11 +48,15 @@ class PassageTable:
     """Entries of (block index, first day, last day)."""
     anchors: RaggedArray
     """Entries of (text offset, block index, page), one wherever a block or a page starts."""
-    marker_paths: list[tuple[tuple[str, ...], ...]]
+    marker_paths: list[tuple[MarkerPath, ...]]
     facets: IntArray
     traits: FloatArray
     """One column for each of `traits.TRAIT_NAMES`."""
     is_quotable: BoolArray
+    """False for a heading or a figure without text."""
+    is_ended: BoolArray
+    """Whether `ended_rules` lists the rule."""
+    query_counts: IntArray
     text_offsets: IntArray
     text_bytes: IntArray
     phrases: PhraseIndex
@@ -79,7 +73,8 @@ class PassageTable:
 
     def check_in_force(self, passages: IntArray, today: date) -> BoolArray:
         first_days, last_days = self.applicability[:, passages]
-        return np.logical_and(first_days <= today.toordinal(), last_days >= today.toordinal())
+        is_in_force: BoolArray = (first_days <= today.toordinal()) & (last_days >= today.toordinal())
+        return is_in_force
 
 
 @dataclass(frozen=True)
@@ -90,7 +85,7 @@ class RuleTable:
     reference_keys: list[str]
     """The keys of `by_reference`, sorted."""
     parts: IntArray
-    """Numbers the document codes; loaded documents come first, in the order of `Index.documents`."""
+    """Indexes into `Index.part_codes`."""
     passages: RaggedArray
     is_loaded: BoolArray
     facets: IntArray
@@ -112,10 +107,16 @@ class QueryTable:
 class Index:
     lexicon: Lexicon
     documents: list[SourceDocument]
+    part_codes: list[str]
+    """The codes of `documents`, followed by those of the Parts that only have expansion queries."""
+    parts_by_name: dict[str, list[int]]
+    """Keyed by what follows "Part-" in upper case, and by the number of the regulation."""
     sections: SectionTable
     passages: PassageTable
     rules: RuleTable
     queries: QueryTable
+    unanswerable_vectors: Postings
+    embeddings: Embeddings
     term_weights: FloatArray
     term_log_odds: FloatArray
     """Of each term occurring in an expansion query and not in an unanswerable question."""

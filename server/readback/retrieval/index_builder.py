@@ -1,218 +1,166 @@
 """Builds the index from the library's sections and the expansion data."""
 
+import re
+from collections import defaultdict
 from collections.abc import Sequence
-from dataclasses import dataclass, field
 from functools import cache
+from itertools import pairwise, zip_longest
 
 import numpy as np
-from scipy import sparse
 
-from readback.retrieval.arrays import (
-    FloatArray,
-    IntArray,
-    Postings,
-    RaggedArray,
-    SparseMatrix,
-    compute_offsets,
-)
+from readback.retrieval.arrays import FloatArray, IntArray, Postings, RaggedArray, compute_offsets
+from readback.retrieval.corpus import Corpus, Library, build_corpus
+from readback.retrieval.embeddings import fit_embeddings
+from readback.retrieval.ended_rules import find_ended_notice
 from readback.retrieval.expansion_data import ExpansionData
 from readback.retrieval.facets import find_heading_facets, find_reference_facets, merge_facets
-from readback.retrieval.index import (
-    FIRST_DAY,
-    LAST_DAY,
-    Index,
-    IndexedSection,
-    PassageTable,
-    QueryTable,
-    RuleTable,
-    SectionTable,
-)
-from readback.retrieval.lexicon import build_lexicon, mine_abbreviations, tokenize_synonyms
-from readback.retrieval.passage_texts import (
-    PassageText,
-    build_passage_texts,
-    find_defined_term,
-    get_applicability,
-    get_lead_in_text,
-    get_subheading,
-    list_marker_paths,
-)
-from readback.retrieval.rule_catalog import PassageLabel, RuleCatalog
-from readback.retrieval.sources import SourceSection
-from readback.retrieval.tokens import PhraseIndex, Tokenizer
+from readback.retrieval.index import Index, IndexedSection, PassageTable, QueryTable, RuleTable, SectionTable
+from readback.retrieval.passage_texts import PassageText, get_applicability
+from readback.retrieval.sources import SourceDocument, SourceSection
+from readback.retrieval.term_weights import compute_term_log_odds, compute_term_weights
+from readback.retrieval.tokens import PhraseIndex
 from readback.retrieval.traits import TRAIT_NAMES, compute_traits
-from readback.retrieval.weighting import (
-    compute_bm25,
-    compute_idf,
-    compute_unit_vectors,
-    count_items_per_term,
-    sum_rows,
-)
+from readback.retrieval.weighting import compute_bm25, compute_unit_vectors
 
-
-@dataclass
-class Library:
-    """The library as passages and rules, with each expansion query attached."""
-
-    catalog: RuleCatalog = field(default_factory=RuleCatalog)
-    sections: list[SourceSection] = field(default_factory=list)
-    section_rules: list[int] = field(default_factory=list)
-    passage_counts: list[int] = field(default_factory=list)
-    passages: list[PassageText] = field(default_factory=list)
-    labels: list[PassageLabel] = field(default_factory=list)
-
-
-def split_library(sections: Sequence[SourceSection]) -> Library:
-    library = Library()
-    fingerprints = set()
-    for section in sections:
-        passages = build_passage_texts(section)
-        # A reprint is the same heading with the same text, elsewhere in its document.
-        fingerprint = (section.document.id, section.ref, *(passage.text for passage in passages))
-        if fingerprint in fingerprints:
-            continue
-        fingerprints.add(fingerprint)
-        labels = [
-            PassageLabel(number, list_marker_paths(passage), find_defined_term(passage))
-            for number, passage in enumerate(passages, len(library.passages))
-        ]
-        library.sections.append(section)
-        library.section_rules.append(library.catalog.add_section(section, labels))
-        library.passage_counts.append(len(passages))
-        library.passages += passages
-        library.labels += labels
-    return library
+# BM25's length normalisation, and a typical length in terms, for each field.
+PASSAGE_CONTENTS_BM25 = (0.6, 60)
+PASSAGE_QUERIES_BM25 = (0.5, 25)
+RULE_CONTENTS_BM25 = (0.6, 400)
+RULE_QUERIES_BM25 = (0.4, 40)
 
 
 def build_index(sections: Sequence[SourceSection], data: ExpansionData) -> Index:
-    library = split_library(sections)
-    passages, catalog = library.passages, library.catalog
-    targets = [catalog.add_query(query) for query in data.queries]
-    query_rules = np.array([rule for rule, _ in targets], np.int32)
-    query_passages = RaggedArray.from_rows([numbers for _, numbers in targets])
-    section_rules = np.array(library.section_rules, np.int32)
-    passage_sections = np.arange(len(library.sections), dtype=np.int32).repeat(library.passage_counts)
-    passage_rules = section_rules[passage_sections]
-    rule_count = len(catalog.rules)
-
-    tokenizer = Tokenizer()
-    subheadings = [get_subheading(passage) for passage in passages]
-    tokens = {
-        "text": [passage.indexed_text for passage in passages],
-        "lead_in": [get_lead_in_text(passage) for passage in passages],
-        "heading": [label.defined_term or h for label, h in zip(library.labels, subheadings, strict=True)],
-        "title": [section.title for section in library.sections],
-        "query": [query.text for query in data.queries],
-        "unanswerable": data.unanswerable_questions,
-    }
-    tokens = {name: tokenizer.tokenize_texts(texts) for name, texts in tokens.items()}
-    abbreviations = mine_abbreviations([p.text for p in passages] + [s.title for s in library.sections])
-    synonyms = tokenize_synonyms(tokenizer, data.synonyms + abbreviations)
-    term_count = len(tokenizer.term_ids)
-    counts = {name: tokenized.count_terms(term_count) for name, tokenized in tokens.items()}
-
-    contents = counts["text"] + counts["lead_in"] + 2 * counts["title"][passage_sections]
-    rule_contents = sum_rows(counts["text"], np.arange(len(passages)), passage_rules, rule_count)
-    rule_contents += 2 * sum_rows(counts["title"], np.arange(len(section_rules)), section_rules, rule_count)
-    rule_queries = sum_rows(counts["query"], np.arange(len(query_rules)), query_rules, rule_count)
-    linked_passages, linking_queries = query_passages.gather_rows(np.arange(len(query_rules)))
-    passage_queries = sum_rows(counts["query"], linking_queries, linked_passages, len(passages))
-    term_weights = compute_idf(rule_contents + rule_queries)
-
-    documents = list(dict.fromkeys(section.document for section in library.sections))
-    codes = [document.code for document in documents] + [rule.document_code for rule in catalog.rules]
-    part_numbers = {code: number for number, code in enumerate(dict.fromkeys(codes))}
-    rule_facets = np.array([find_reference_facets(*rule) for rule in catalog.rules], np.int64)
-    by_reference = catalog.build_reference_table()
-    rule_passage_counts = np.bincount(passage_rules, minlength=rule_count)
-    find_facets = cache(find_heading_facets)
-    encoded = [passage.text.encode() for passage in passages]
-    frequencies = count_items_per_term(contents) + count_items_per_term(counts["query"])
-    query_frequencies = count_items_per_term(counts["query"])
-    unanswerable_frequencies = count_items_per_term(counts["unanswerable"])
-    background = (query_frequencies + unanswerable_frequencies + 1) / (len(query_rules) + 1)
-    term_log_odds = np.log((query_frequencies + 0.5) / (len(query_rules) + 1)) - np.log(
-        (unanswerable_frequencies + 100 * background) / (len(data.unanswerable_questions) + 100)
-    )
+    corpus = build_corpus(sections, data)
+    term_weights = compute_term_weights(corpus)
+    documents = list(dict.fromkeys(section.document for section in corpus.library.sections))
+    # The catalog lists loaded rules first, so the codes of `documents` come first too.
+    part_codes = list(dict.fromkeys(rule.document_code for rule in corpus.library.catalog.rules))
+    rules = _build_rule_table(corpus, part_codes)
+    query_vectors = compute_unit_vectors(corpus.counts.query_texts, term_weights)
+    unanswerable_vectors = compute_unit_vectors(corpus.counts.unanswerable_texts, term_weights)
     return Index(
-        lexicon=build_lexicon(tokenizer, frequencies, synonyms),
+        lexicon=corpus.lexicon,
         documents=documents,
-        sections=SectionTable(
-            rows=[IndexedSection(s.id, s.document, s.ref, s.title, s.kind) for s in library.sections],
-            documents=np.array([part_numbers[s.document.code] for s in library.sections], np.int32),
-            rules=section_rules,
-            passage_offsets=compute_offsets(library.passage_counts),
-            titles=Postings.from_matrix(compute_unit_vectors(counts["title"], term_weights)),
-            title_phrases=PhraseIndex.from_tokens(tokens["title"], term_count),
-        ),
-        passages=PassageTable(
-            sections=passage_sections,
-            rules=passage_rules,
-            block_ranges=np.array([(p.span.block_start, p.span.block_end) for p in passages], np.int32),
-            row_ranges=np.array([p.span.row_range or (0, 0) for p in passages], np.int32),
-            applicability=np.array(
-                [get_applicability(p.blocks[0]) if p.blocks else (FIRST_DAY, LAST_DAY) for p in passages],
-                np.int32,
-            )
-            .reshape(-1, 2)
-            .T.copy(),
-            lead_ins=RaggedArray.from_rows(
-                [
-                    [(i, *get_applicability(p.section.blocks[i])) for i in p.span.lead_in_blocks]
-                    for p in passages
-                ]
-            ),
-            anchors=RaggedArray.from_rows([p.anchors for p in passages]),
-            marker_paths=[label.marker_paths for label in library.labels],
-            facets=np.array(
-                [
-                    merge_facets(facets, merge_facets(find_facets(h), find_facets(p.section.title)))
-                    for p, h, facets in zip(
-                        passages, subheadings, rule_facets[passage_rules].tolist(), strict=True
-                    )
-                ],
-                np.int64,
-            ),
-            traits=np.array(
-                [
-                    compute_traits(
-                        p, catalog.rules[rule].ref, label.defined_term, library.passage_counts[section]
-                    )
-                    for p, label, rule, section in zip(
-                        passages, library.labels, passage_rules, passage_sections
-                    )
-                ],
-                np.float32,
-            ).reshape(-1, len(TRAIT_NAMES)),
-            is_quotable=np.array(
-                [any(b.kind in ("paragraph", "table") for b in p.blocks) for p in passages], bool
-            ),
-            text_offsets=compute_offsets([len(text) for text in encoded]),
-            text_bytes=np.frombuffer(b"".join(encoded), np.uint8),
-            phrases=PhraseIndex.from_tokens(tokens["text"], term_count),
-            contents=Postings.from_matrix(compute_bm25(contents, 0.6, 60)),
-            headings=Postings.from_matrix(compute_unit_vectors(counts["heading"], term_weights)),
-            queries=Postings.from_matrix(compute_bm25(passage_queries, 0.5, 25)),
-        ),
-        rules=RuleTable(
-            rows=catalog.rules,
-            by_reference=by_reference,
-            reference_keys=sorted(by_reference),
-            parts=np.array([part_numbers[rule.document_code] for rule in catalog.rules], np.int32),
-            passages=RaggedArray(
-                compute_offsets(rule_passage_counts), np.argsort(passage_rules, kind="stable")
-            ),
-            is_loaded=rule_passage_counts > 0,
-            facets=rule_facets,
-            query_counts=np.bincount(query_rules, minlength=rule_count),
-            contents=Postings.from_matrix(compute_bm25(rule_contents, 0.6, 400)),
-            queries=Postings.from_matrix(compute_bm25(rule_queries, 0.4, 40)),
-        ),
+        part_codes=part_codes,
+        parts_by_name=_group_parts_by_name(part_codes, documents),
+        sections=_build_section_table(corpus, term_weights),
+        passages=_build_passage_table(corpus, rules, term_weights),
+        rules=rules,
         queries=QueryTable(
-            rules=query_rules,
-            passages=query_passages,
-            vectors=Postings.from_matrix(compute_unit_vectors(counts["query"], term_weights)),
+            corpus.links.query_rules, corpus.links.query_passages, Postings.from_matrix(query_vectors)
         ),
+        unanswerable_vectors=Postings.from_matrix(unanswerable_vectors),
+        embeddings=fit_embeddings(corpus, term_weights),
         term_weights=term_weights,
-        term_log_odds=term_log_odds,
+        term_log_odds=compute_term_log_odds(corpus),
     )
+
+
+def _group_parts_by_name(part_codes: list[str], documents: list[SourceDocument]) -> dict[str, list[int]]:
+    regulations = [document.regulation or "" for document in documents]
+    parts_by_name = defaultdict(list)
+    for part, (code, regulation) in enumerate(zip_longest(part_codes, regulations, fillvalue="")):
+        for name in {code.removeprefix("Part-").split()[0].upper(), *re.findall(r"\d+/\d+", regulation)}:
+            parts_by_name[name].append(part)
+    return dict(parts_by_name)
+
+
+def _build_rule_table(corpus: Corpus, part_codes: list[str]) -> RuleTable:
+    rules = corpus.library.catalog.rules
+    by_reference = corpus.library.catalog.build_reference_table()
+    part_numbers = {code: number for number, code in enumerate(part_codes)}
+    passage_counts = np.bincount(corpus.links.passage_rules, minlength=len(rules))
+    return RuleTable(
+        rows=rules,
+        by_reference=by_reference,
+        reference_keys=sorted(by_reference),
+        parts=np.array([part_numbers[rule.document_code] for rule in rules], np.int32),
+        passages=RaggedArray(
+            compute_offsets(passage_counts), np.argsort(corpus.links.passage_rules, kind="stable")
+        ),
+        is_loaded=passage_counts > 0,
+        facets=np.array([find_reference_facets(*rule) for rule in rules], np.int64),
+        query_counts=np.bincount(corpus.links.query_rules, minlength=len(rules)),
+        contents=Postings.from_matrix(compute_bm25(corpus.counts.rule_contents, *RULE_CONTENTS_BM25)),
+        queries=Postings.from_matrix(compute_bm25(corpus.counts.rule_queries, *RULE_QUERIES_BM25)),
+    )
+
+
+def _build_section_table(corpus: Corpus, term_weights: FloatArray) -> SectionTable:
+    return SectionTable(
+        rows=[
+            IndexedSection(section.id, section.document, section.ref, section.title, section.kind)
+            for section in corpus.library.sections
+        ],
+        passage_offsets=compute_offsets(corpus.library.passage_counts),
+        titles=Postings.from_matrix(compute_unit_vectors(corpus.counts.section_titles, term_weights)),
+        title_phrases=PhraseIndex.from_tokens(corpus.title_tokens, len(term_weights)),
+    )
+
+
+def _build_passage_table(corpus: Corpus, rules: RuleTable, term_weights: FloatArray) -> PassageTable:
+    library, links, counts = corpus.library, corpus.links, corpus.counts
+    passages = library.passages
+    encoded_texts = [passage.text.encode() for passage in passages]
+    is_ended_section = [
+        find_ended_notice(rules.rows[rule], section.title) is not None
+        for section, rule in zip(library.sections, library.section_rules, strict=True)
+    ]
+    return PassageTable(
+        documents=rules.parts[links.passage_rules],
+        sections=links.passage_sections,
+        rules=links.passage_rules,
+        block_ranges=_stack_pairs(
+            [(passage.span.block_start, passage.span.block_end) for passage in passages]
+        ),
+        row_ranges=_stack_pairs([passage.span.row_range or (0, 0) for passage in passages]),
+        applicability=_stack_pairs([passage.applicability for passage in passages]).T.copy(),
+        lead_ins=RaggedArray.from_rows([_list_lead_ins(passage) for passage in passages]),
+        anchors=RaggedArray.from_rows([passage.anchors for passage in passages]),
+        marker_paths=[passage.marker_paths for passage in passages],
+        facets=_find_passage_facets(passages, rules.facets[links.passage_rules]),
+        traits=_compute_library_traits(library),
+        is_quotable=np.array([_has_quotable_block(passage) for passage in passages], bool),
+        is_ended=np.array(is_ended_section, bool)[links.passage_sections],
+        query_counts=np.bincount(links.query_passages.values, minlength=len(passages)),
+        text_offsets=compute_offsets([len(text) for text in encoded_texts]),
+        text_bytes=np.frombuffer(b"".join(encoded_texts), np.uint8),
+        phrases=PhraseIndex.from_tokens(corpus.passage_tokens, len(term_weights)),
+        contents=Postings.from_matrix(compute_bm25(counts.passage_contents, *PASSAGE_CONTENTS_BM25)),
+        headings=Postings.from_matrix(compute_unit_vectors(counts.passage_headings, term_weights)),
+        queries=Postings.from_matrix(compute_bm25(counts.passage_queries, *PASSAGE_QUERIES_BM25)),
+    )
+
+
+def _stack_pairs(pairs: list[tuple[int, int]]) -> IntArray:
+    return np.array(pairs, np.int32).reshape(-1, 2)
+
+
+def _list_lead_ins(passage: PassageText) -> list[tuple[int, int, int]]:
+    return [
+        (index, *get_applicability(passage.section.blocks[index])) for index in passage.span.lead_in_blocks
+    ]
+
+
+def _has_quotable_block(passage: PassageText) -> bool:
+    return any(block.kind in ("paragraph", "table") for block in passage.blocks)
+
+
+def _find_passage_facets(passages: Sequence[PassageText], reference_facets: IntArray) -> IntArray:
+    """In each dimension, the reference outranks the subheading, and the subheading the title."""
+    find_facets, merge = cache(find_heading_facets), cache(merge_facets)
+    facets = [
+        merge(facets, merge(find_facets(passage.subheading), find_facets(passage.section.title)))
+        for passage, facets in zip(passages, reference_facets.tolist(), strict=True)
+    ]
+    return np.array(facets, np.int64)
+
+
+def _compute_library_traits(library: Library) -> FloatArray:
+    ranges = pairwise(compute_offsets(library.passage_counts).tolist())
+    rows = [
+        row
+        for rule, (start, end) in zip(library.section_rules, ranges, strict=True)
+        for row in compute_traits(library.passages[start:end], library.catalog.rules[rule].ref)
+    ]
+    return np.array(rows, np.float32).reshape(-1, len(TRAIT_NAMES))

@@ -14,6 +14,10 @@ from readback.retrieval.text import STOP_WORDS, extract_terms, normalize_word, s
 from readback.retrieval.tokens import STOP_TERM_COUNT, Tokenizer
 
 ABBREVIATION_PATTERN = re.compile(r" \(([A-Z][A-Za-z]{0,4}[A-Z])s?\)")
+# "SUBPART DG: TRANSPORT OF DANGEROUS GOODS", or a row "AOC | air operator certificate" of a glossary.
+GLOSSARY_PATTERN = re.compile(
+    r"^(?:SUBPART )?([A-Z][A-Za-z]{0,4}[A-Z])(?: \| |: | )([A-Za-z -]{6,70})$", re.MULTILINE
+)
 LONG_FORM_WINDOW = 100
 MAX_SYNONYM_WORD_COUNT = 5
 MIN_CORRECTED_LENGTH = 4
@@ -55,14 +59,14 @@ class Lexicon:
             min(terms, key=lambda match: (match[0], -self.term_frequencies[match[1]]))[1] if terms else None
         )
 
-    def find_synonyms(self, terms: Sequence[int]) -> list[tuple[int, int, list[Phrase]]]:
-        """Return the start, the end and the equivalents of each run of `terms` that has any."""
-        return [
-            (start, end, equivalents)
+    def find_synonyms(self, terms: Sequence[int]) -> list[tuple[Phrase, Phrase]]:
+        """Return each run of `terms` that has a synonym, paired with each of its synonyms."""
+        phrases = (
+            tuple(terms[start:end])
             for start in range(len(terms))
             for end in range(start + 1, min(start + MAX_SYNONYM_WORD_COUNT, len(terms)) + 1)
-            if (equivalents := self.synonyms.get(tuple(terms[start:end])))
-        ]
+        )
+        return [(phrase, equivalent) for phrase in phrases for equivalent in self.synonyms.get(phrase, ())]
 
     def _find_prefix_range(self, prefix: str) -> slice:
         return slice(bisect_left(self.words, prefix), bisect_left(self.words, prefix + "\uffff"))
@@ -102,6 +106,9 @@ def mine_abbreviations(texts: Iterable[str]) -> list[tuple[str, str]]:
         for match in ABBREVIATION_PATTERN.finditer(text):
             preceding_text = text[max(0, match.start() - LONG_FORM_WINDOW) : match.start()]
             if long_form := _find_long_form(match[1].lower(), preceding_text.lower()):
+                long_forms[match[1].lower()][long_form] += 1
+        for match in GLOSSARY_PATTERN.finditer(text):
+            if long_form := _find_long_form(match[1].lower(), match[2].lower()):
                 long_forms[match[1].lower()][long_form] += 1
     pairs = [
         (abbreviation, counts.most_common(1)[0][0])

@@ -1,49 +1,52 @@
-"""Reads a question: its terms, the rule that it names, and what it inherits as a follow-up."""
+"""Reads a question: its terms, the rules and Parts that it names, and what kind of answer it expects."""
 
 import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
 
-from readback.retrieval.analysis import TermQuery, Words, build_term_query, read_words
+from readback.retrieval.analysis import UNKNOWN_TERM, TermQuery, Words, build_term_query, read_words
 from readback.retrieval.contracts import Question
-from readback.retrieval.facets import convert_scopes_to_facets, find_question_facets, merge_facets
+from readback.retrieval.facets import (
+    convert_scopes_to_facets,
+    find_question_facets,
+    merge_facets,
+    remove_overridden_words,
+)
 from readback.retrieval.index import Index
-from readback.retrieval.named_rules import NamedRule, find_named_rules, remove_references
-from readback.retrieval.text import extract_terms
+from readback.retrieval.named_rules import NamedRule, find_named_parts, find_named_rules, remove_references
+
+INHERITED_EMPHASIS = 0.8
+# The text of Part-145 hardly uses the words "Part-145"; other Parts that cite it do.
+PART_NAME_EMPHASIS = 0.25
+MAX_WORD_COUNT_BESIDE_GENERIC_REFERENCE = 1
 
 DEFINITION_PATTERN = re.compile(
     r"\b(defin\w+|meaning|meant by|stands? for|means?\W*$|counts? as|considered)\b"
-    r"|^\W*what(?:['’]?s| is| are) (?:an? |the )?(?!(?:the|max|min)\w* )(?:[\w/-]+ ?){1,4}\W*$",
+    r"|^\W*what(?:['’]?s| is| are) (?:an? |the )?(?!(?:the|max|min)\w* )[\w/-]+(?: [\w/-]+){0,3}\W*$",
     re.IGNORECASE,
 )
-DURATION_QUESTION_PATTERN = re.compile(
+DURATION_PATTERN = re.compile(
     r"how (long|often|soon|early|old|many (hours|days|months|years))|\b(valid|validity|deadline|interval)\b",
     re.IGNORECASE,
 )
-QUANTITY_QUESTION_PATTERN = re.compile(
+QUANTITY_PATTERN = re.compile(
     r"how (many|much|high|low|far|close|heavy|fast)|\b(max|min)(imum|ima)?\b|\blimits?\b", re.IGNORECASE
 )
-CONTINUATION_PATTERN = re.compile(
-    r"\W*(?:(?:ok|okay|thanks|so)\W+)*(and|but|or|also|then|even|same|what about|how about|what if)\b",
-    re.IGNORECASE,
-)
-ANAPHORA_PATTERN = re.compile(
-    r"\b(it|its|that|this|they|them|their|those|these|he|she|one|ones|instead|too|then|exceptions?)\b",
-    re.IGNORECASE,
-)
-EXPLETIVE_PATTERN = re.compile(r"\b(is it|it is) \w+ (to|that|for)\b|\bdoes it take\b", re.IGNORECASE)
-MAX_FOLLOW_UP_TERM_COUNT = 5
-MAX_TERMS_BEFORE_ANAPHORA = 2
-MAX_CONTEXT_QUESTION_COUNT = 3
+# A follow-up keeps the subject of the previous question, but not what that asked about it.
+ASPECT_PATTERN = re.compile(r"\bhow \w+|\b(valid|validity|need|required|when|who|means?)\b", re.IGNORECASE)
 
 
 @dataclass(frozen=True)
 class AnalyzedQuestion:
     words: Words
+    """The question's own words, without its references."""
     query: TermQuery
     named_rules: list[NamedRule]
-    inherited_rules: list[NamedRule]
+    """The rules that must lead the answer."""
+    hinted_rules: list[int]
+    """The rules of an ambiguous reference, or of a reference in the previous question."""
+    named_parts: list[int]
     facets: int
     user_facets: int
     """The user's scopes, in the dimensions that the question leaves open."""
@@ -54,49 +57,44 @@ class AnalyzedQuestion:
     today: date
 
 
-def analyze_question(index: Index, question: Question) -> AnalyzedQuestion:
+def analyze_question(index: Index, question: Question, context: Sequence[str] = ()) -> AnalyzedQuestion:
+    """`context` holds the earlier questions whose subject `question` inherits, newest first."""
     text = question.text
-    named_rules = find_named_rules(index, text)
-    context_texts = [] if named_rules else _select_context(text, question.previous_texts)
-    context = " \n".join(context_texts)
-    inherited_rules = find_named_rules(index, context)
-    words = read_words(index.lexicon, remove_references(text, named_rules))
-    inherited_words = read_words(index.lexicon, remove_references(context, inherited_rules))
+    references = find_named_rules(index, text)
+    words = read_words(index.lexicon, remove_references(text, references))
+    is_bare_reference = (
+        len(words.content_terms) + words.unknown_count <= MAX_WORD_COUNT_BESIDE_GENERIC_REFERENCE
+    )
+    named_rules = [reference for reference in references if is_bare_reference or not reference.is_ambiguous]
+    hints = [reference for reference in references if reference not in named_rules]
+
     facets = find_question_facets(text)
-    for context_text in context_texts:
+    terms = list(words.terms)
+    for context_text in context:
+        context_text = remove_overridden_words(ASPECT_PATTERN.sub(" ", context_text), facets)
         facets = merge_facets(facets, find_question_facets(context_text))
+        inherited_references = find_named_rules(index, context_text)
+        hints += inherited_references
+        terms += [
+            UNKNOWN_TERM,
+            *read_words(index.lexicon, remove_references(context_text, inherited_references)).terms,
+        ]
+
+    named_parts = find_named_parts(index, text) or find_named_parts(index, " ".join(context))
+    part_names = " ".join(name for name in named_parts if not name.isalpha())
+    emphases = dict.fromkeys(set(terms).difference(words.terms), INHERITED_EMPHASIS)
+    emphases |= dict.fromkeys(read_words(index.lexicon, part_names).terms, PART_NAME_EMPHASIS)
     return AnalyzedQuestion(
         words=words,
-        query=build_term_query(index, words.terms, inherited_words.terms),
+        query=build_term_query(index, terms, emphases),
         named_rules=named_rules,
-        inherited_rules=inherited_rules,
+        hinted_rules=[rule for hint in hints for rule in hint.rules],
+        named_parts=[part for parts in named_parts.values() for part in parts],
         facets=facets,
         user_facets=merge_facets(facets, convert_scopes_to_facets(question.scopes)) & ~facets,
-        is_follow_up=bool(context_texts),
-        asks_definition=bool(DEFINITION_PATTERN.search(text)) and not named_rules,
-        asks_duration=bool(DURATION_QUESTION_PATTERN.search(text)),
-        asks_quantity=bool(QUANTITY_QUESTION_PATTERN.search(text)),
+        is_follow_up=bool(context),
+        asks_definition=not named_rules and bool(DEFINITION_PATTERN.search(text)),
+        asks_duration=bool(DURATION_PATTERN.search(text)),
+        asks_quantity=bool(QUANTITY_PATTERN.search(text)),
         today=question.today,
     )
-
-
-def is_follow_up(text: str) -> bool:
-    if CONTINUATION_PATTERN.match(text):
-        return True
-    anaphora = ANAPHORA_PATTERN.search(EXPLETIVE_PATTERN.sub("", text))
-    return (
-        anaphora is not None
-        and len(extract_terms(text)) <= MAX_FOLLOW_UP_TERM_COUNT
-        and len(extract_terms(anaphora.string[: anaphora.start()])) <= MAX_TERMS_BEFORE_ANAPHORA
-    )
-
-
-def _select_context(text: str, previous_texts: Sequence[str]) -> list[str]:
-    """Return the questions that `text` continues, newest first, back to the one that set the subject."""
-    context = []
-    for previous_text in reversed(previous_texts):
-        if not is_follow_up(text):
-            break
-        context.append(previous_text)
-        text = previous_text
-    return context[: MAX_CONTEXT_QUESTION_COUNT - 1] + context[MAX_CONTEXT_QUESTION_COUNT - 1 :][-1:]

@@ -3,6 +3,7 @@
 import re
 from collections.abc import Container, Sequence
 from dataclasses import dataclass
+from functools import lru_cache
 
 ATOM_PATTERN = re.compile(r"[A-Za-z]+|[0-9]+")
 ATOM_SEPARATOR_PATTERN = re.compile(r"[\s._\-‐‑–]{0,3}")
@@ -17,10 +18,15 @@ MARKER_PATTERN = re.compile(
     r"\s?\(\s?([a-z]{1,4}|[0-9]{1,3}[a-z]?)\s?\)|\.?([a-z]|[0-9]{1,2})(?![a-z])|\s([a-z])(?=\s?\(|\s*$)",
     re.IGNORECASE,
 )
+REFERENCE_HINT_PATTERN = re.compile(r"[0-9]|appendix|annex", re.IGNORECASE)
 GENERIC_KEY_PATTERN = re.compile(r"ARTICLE|APPENDIX|ANNEX")
+
+MarkerPath = tuple[str, ...]
+"""The markers that lead to a paragraph, in lower case without brackets: ("b", "2")."""
 
 MAX_ATOM_COUNT = 8
 KIND_PREFIX_WINDOW = 24
+MARKER_CACHE_SIZE = 4_096
 
 
 @dataclass(frozen=True)
@@ -32,7 +38,7 @@ class TypedReference:
     kind: str | None
     """`amc` or `gm` when the text names one."""
     number: str
-    paragraph: tuple[str, ...]
+    paragraph: MarkerPath
 
     @property
     def is_generic(self) -> bool:
@@ -45,7 +51,7 @@ def build_reference_key(reference: str) -> str:
     return _join_atoms(ATOM_PATTERN.findall(reference))
 
 
-def split_section_ref(section_ref: str) -> tuple[str, str, tuple[str, ...]]:
+def split_section_ref(section_ref: str) -> tuple[str, str, MarkerPath]:
     """Split a heading's reference into AMC or GM number, rule and paragraph markers.
 
     `AMC1 145.A.30(e)` gives `("1", "145.A.30", ("e",))`.
@@ -56,16 +62,17 @@ def split_section_ref(section_ref: str) -> tuple[str, str, tuple[str, ...]]:
     return prefix[2] if prefix else "", rule_ref, split_markers(rest[len(rule_ref) :])
 
 
-def split_markers(marker_path: str) -> tuple[str, ...]:
+@lru_cache(maxsize=MARKER_CACHE_SIZE)
+def split_markers(marker_path: str) -> MarkerPath:
     """Return `("b", "2")` for `(b)(2)`."""
     return tuple(re.findall(r"[a-z0-9]+", marker_path.lower()))
 
 
 def find_references(text: str, known_keys: Container[str]) -> list[TypedReference]:
     """Return the references in `text` whose key is in `known_keys`, in order."""
-    atoms = list(ATOM_PATTERN.finditer(text))
-    if not any(atom[0].isdigit() for atom in atoms) and "appendix" not in text.lower():
+    if not REFERENCE_HINT_PATTERN.search(text):
         return []
+    atoms = list(ATOM_PATTERN.finditer(text))
     references: list[TypedReference] = []
     for index, atom in enumerate(atoms):
         if references and atom.start() < references[-1].end:

@@ -3,27 +3,25 @@
 import re
 from collections import defaultdict
 from collections.abc import Sequence
-from dataclasses import dataclass
 from functools import cache
+from typing import NamedTuple
 
 from readback.retrieval.expansion_data import ExpansionQuery
-from readback.retrieval.index import Rule
-from readback.retrieval.references import build_reference_key, split_markers, split_section_ref
+from readback.retrieval.passage_texts import PassageText
+from readback.retrieval.references import MarkerPath, build_reference_key, split_markers, split_section_ref
 from readback.retrieval.sources import SourceSection
 from readback.retrieval.text import extract_terms
 
-MarkerPaths = tuple[tuple[str, ...], ...]
+MAX_LINKED_PASSAGE_COUNT = 40
 # CS FTL.1.205 is typed without "CS", and ORO.FTL.205 without "ORO".
 OPTIONAL_PREFIX_PATTERN = re.compile(r"^(?:CS[ -]|(?:ORO|CAT|SPA)\.)(?=[A-Z]{2})")
 
 
-@dataclass(frozen=True)
-class PassageLabel:
-    """What an expansion query's `paragraph` column can name in a passage."""
+class Rule(NamedTuple):
+    """A rule with its AMC and GM. One that is known only from expansion queries has no passages."""
 
-    number: int
-    marker_paths: MarkerPaths
-    defined_term: str
+    document_code: str
+    ref: str
 
 
 class RuleCatalog:
@@ -31,31 +29,26 @@ class RuleCatalog:
         self.rules: list[Rule] = []
         self._rule_numbers: dict[tuple[str, str], int] = {}
         self._section_rules: dict[tuple[str, str], int] = {}
-        self._section_passages: dict[tuple[str, str], list[PassageLabel]] = defaultdict(list)
+        self._section_passages: dict[tuple[str, str], dict[int, PassageText]] = defaultdict(dict)
+        self._targets: dict[tuple[str, str, str], tuple[int, list[int]]] = {}
         self._build_key = cache(build_reference_key)
 
-    def add_section(self, section: SourceSection, passages: Sequence[PassageLabel]) -> int:
-        """Register `section` and return the number of its rule."""
+    def add_section(self, section: SourceSection, passages: dict[int, PassageText]) -> int:
+        """Register `section` with its numbered passages, and return the number of its rule."""
         is_guidance = section.kind in ("amc", "gm")
         rule_ref = section.rule_refs[0] if is_guidance and section.rule_refs else section.ref
         rule = self._add_rule(section.document.code, rule_ref)
         key = self._build_key(section.document.code), self._build_key(section.ref)
         self._section_rules.setdefault(key, rule)
-        self._section_passages[key] += passages
+        self._section_passages[key] |= passages
         return rule
 
     def add_query(self, query: ExpansionQuery) -> tuple[int, list[int]]:
         """Return the rule of `query` and the passages that it names. An unknown rule is registered."""
-        key = self._get_section_key(query)
-        _, rule_ref, _ = split_section_ref(query.section_ref)
-        if key not in self._section_rules:
-            return self._add_rule(query.document_code, rule_ref), []
-        passages = self._section_passages[key]
-        if query.paragraph:
-            passages = _select_paragraph(passages, query.paragraph)
-        elif rule_ref == query.section_ref and len(passages) > 1:
-            passages = []
-        return self._section_rules[key], [passage.number for passage in passages]
+        target = query.document_code, query.section_ref, query.paragraph
+        if target not in self._targets:
+            self._targets[target] = self._resolve_query(query)
+        return self._targets[target]
 
     def has_section(self, query: ExpansionQuery) -> bool:
         return self._get_section_key(query) in self._section_rules
@@ -69,6 +62,17 @@ class RuleCatalog:
                     by_reference[self._build_key(ref)].append(number)
         return dict(by_reference)
 
+    def _resolve_query(self, query: ExpansionQuery) -> tuple[int, list[int]]:
+        key = self._get_section_key(query)
+        _, rule_ref, _ = split_section_ref(query.section_ref)
+        if key not in self._section_rules:
+            return self._add_rule(query.document_code, rule_ref), []
+        rule, passages = self._section_rules[key], self._section_passages[key]
+        if query.paragraph:
+            return rule, _select_paragraph(passages, query.paragraph)
+        is_about_whole_rule = rule_ref == query.section_ref and len(passages) > 1
+        return rule, [] if is_about_whole_rule or len(passages) > MAX_LINKED_PASSAGE_COUNT else list(passages)
+
     def _get_section_key(self, query: ExpansionQuery) -> tuple[str, str]:
         return self._build_key(query.document_code), self._build_key(query.section_ref)
 
@@ -80,16 +84,22 @@ class RuleCatalog:
         return self._rule_numbers[key]
 
 
-def contains_paragraph(marker_paths: MarkerPaths, paragraph: tuple[str, ...]) -> bool:
+def contains_paragraph(marker_paths: Sequence[MarkerPath], paragraph: MarkerPath) -> bool:
     return any(path[: len(paragraph)] == paragraph for path in marker_paths)
 
 
-def _select_paragraph(passages: Sequence[PassageLabel], paragraph: str) -> list[PassageLabel]:
+def _select_paragraph(passages: dict[int, PassageText], paragraph: str) -> list[int]:
     if paragraph.startswith("'"):
         terms = _extract_defined_terms(paragraph)
-        return [passage for passage in passages if _extract_defined_terms(passage.defined_term) == terms]
+        return [
+            number
+            for number, passage in passages.items()
+            if _extract_defined_terms(passage.defined_term) == terms
+        ]
     markers = split_markers(paragraph)
-    return [passage for passage in passages if contains_paragraph(passage.marker_paths, markers)]
+    return [
+        number for number, passage in passages.items() if contains_paragraph(passage.marker_paths, markers)
+    ]
 
 
 @cache

@@ -61,4 +61,4 @@ def load_current_sections(session: Session) -> list[SourceSection]:
         .join(Category)
         .order_by(Category.sort_order, Document.sort_order, Document.code, Section.position)
     )
-    return [SourceSection(documents[revision_id], *columns) for revision_id, *columns in section_rows]
+    return [SourceSection(documents[row.revision_id], *row[1:]) for row in section_rows]

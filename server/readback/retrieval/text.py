@@ -46,6 +46,41 @@ BRITISH_STEMS = {
     "vapor": "vapour",
 }
 
+# Forms of one word that the stemmer leaves apart.
+IRREGULAR_STEMS = {
+    "bought": "buy",
+    "carriag": "carri",
+    "children": "child",
+    "dri": "dry",
+    "expiri": "expir",
+    "failur": "fail",
+    "feet": "ft",
+    "flew": "fly",
+    "fli": "fly",
+    "flown": "fly",
+    "foot": "ft",
+    "gave": "give",
+    "given": "give",
+    "held": "hold",
+    "issuanc": "issu",
+    "kept": "keep",
+    "lost": "lose",
+    "made": "make",
+    "maintain": "mainten",
+    "minima": "minimum",
+    "paid": "pay",
+    "peopl": "person",
+    "qualif": "qualifi",
+    "registr": "regist",
+    "sold": "sell",
+    "suspens": "suspend",
+    "taken": "take",
+    "taught": "teach",
+    "took": "take",
+    "worn": "wear",
+}
+STEM_REPLACEMENTS = BRITISH_STEMS | IRREGULAR_STEMS
+
 STOP_WORDS = frozenset(
     """
     a about also am an and any anybody anyone are aren as at be been being but by can cannot could couldn
@@ -76,7 +111,7 @@ def convert_to_term(word: str) -> str:
         return word[:-1]
     with _stemmer_lock:
         stem: str = _stemmer.stemWord(US_SUFFIX_PATTERN.sub("s", word))
-    return word if stem in STOP_WORDS else BRITISH_STEMS.get(stem, stem)
+    return word if stem in STOP_WORDS else STEM_REPLACEMENTS.get(stem, stem)
 
 
 def split_words(text: str) -> list[str]:

@@ -15,6 +15,7 @@ from readback.retrieval.text import STOP_WORDS, WORD_PATTERN, convert_to_term
 STOP_TERM_COUNT = len(STOP_WORDS)
 """The stop words take the lowest term ids, so `term >= STOP_TERM_COUNT` selects content terms."""
 TEXT_SEPARATOR = "\n\n"
+TEXT_BATCH_SIZE = 1_000
 
 
 @dataclass(frozen=True)
@@ -44,7 +45,18 @@ class Tokenizer:
         self.word_terms: dict[str, int] = {word: self.term_ids[word] for word in sorted(STOP_WORDS)}
 
     def tokenize_texts(self, texts: Sequence[str]) -> TokenizedTexts:
-        # One split over the joined texts is several times faster than one for each text.
+        batches = [
+            self._tokenize_batch(texts[start : start + TEXT_BATCH_SIZE])
+            for start in range(0, len(texts) or 1, TEXT_BATCH_SIZE)
+        ]
+        token_counts, terms, starts, ends = (
+            np.concatenate(arrays, dtype=np.int32) for arrays in zip(*batches, strict=True)
+        )
+        return TokenizedTexts(RaggedArray(compute_offsets(token_counts), terms), starts, ends)
+
+    def _tokenize_batch(self, texts: Sequence[str]) -> tuple[IntArray, IntArray, IntArray, IntArray]:
+        """Return each text's token count, and each token's term, start and end."""
+        # One split of the joined texts is several times faster than a match object for each word.
         pieces = WORD_PATTERN.split(TEXT_SEPARATOR.join(texts))
         words = pieces[1::2]
         for word in sorted(set(words).difference(self.word_terms)):
@@ -53,13 +65,9 @@ class Tokenizer:
         piece_ends = np.fromiter(map(len, pieces), np.int64, len(pieces)).cumsum()
         starts, ends = piece_ends[0:-1:2], piece_ends[1::2]
         text_starts = compute_offsets([len(text) + len(TEXT_SEPARATOR) for text in texts])
-        row_offsets = np.searchsorted(starts, text_starts)
-        bases = text_starts[:-1].repeat(np.diff(row_offsets))
-        return TokenizedTexts(
-            RaggedArray(row_offsets, terms),
-            (starts - bases).astype(np.int32),
-            (ends - bases).astype(np.int32),
-        )
+        token_counts = np.diff(np.searchsorted(starts, text_starts))
+        bases = text_starts[:-1].repeat(token_counts)
+        return token_counts, terms, starts - bases, ends - bases
 
 
 @dataclass(frozen=True)

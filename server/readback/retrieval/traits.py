@@ -2,20 +2,22 @@
 
 import math
 import re
+from collections.abc import Sequence
 
 from readback.retrieval.passage_texts import PassageText
 
-AUTHORITY_REFERENCE_PATTERN = re.compile(r"^(ARO|ARA)\.|^\w+\.B\.\d")
+AUTHORITY_REFERENCE_PATTERN = re.compile(r"(ARO|ARA)\.|\w+\.B\.\d")
 SYLLABUS_PATTERN = re.compile(
     r"syllab|learning objectives|theoretical knowledge examinations|basic knowledge|knowledge requirements"
-    r"|\bmodule \d|\bsubject \d|acronyms|abbreviations|question bank",
-    re.IGNORECASE,
+    r"|\bmodule \d|\bsubject \d|acronyms|abbreviations|question bank"
 )
-FORM_PATTERN = re.compile(r"\bform\b|template|checklist|layout|format\b", re.IGNORECASE)
-APPENDIX_PATTERN = re.compile(r"Appendix|Attachment|Annex", re.IGNORECASE)
-SCOPE_TITLE_PATTERN = re.compile(r"(scope|subject matter|competent authority|applicability)\b", re.IGNORECASE)
-DURATION_PATTERN = re.compile(r"\b(?:\d+|one|two|three|six) (?:\w+ )?(?:hour|day|week|month|year|minute)")
-QUANTITY_PATTERN = re.compile(r"\d ?(?:%|(?:kg|g|ft|m|km|NM|kt|metres|feet)\b)")
+FORM_PATTERN = re.compile(r"\bform\b|template|checklist|layout|format\b")
+APPENDIX_PATTERN = re.compile(r"Appendix|Attachment|Annex")
+SCOPE_TITLE_PATTERN = re.compile(r"(scope|subject matter|competent authority|applicability)\b")
+# These two start with a literal character, which the regex engine finds much faster than a digit.
+DURATION_PATTERN = re.compile(r" (?:hour|day|week|month|year|minute)s?\b")
+QUANTITY_PATTERN = re.compile(r"[ \u00a0](?<=\d.)(?:%|(?:kg|g|ft|m|km|NM|kt|metres|feet)\b)")
+LENGTH_UNIT = 100
 
 TRAIT_NAMES = (
     "is_amc",
@@ -26,33 +28,42 @@ TRAIT_NAMES = (
     "is_form",
     "is_appendix",
     "is_scope_rule",
+    "log_section_passage_count",
     "is_table",
     "is_first_passage",
     "is_definition",
+    "is_lead_in_only",
     "has_duration",
     "has_quantity",
     "log_length",
-    "log_section_passage_count",
 )
 
 
-def compute_traits(passage: PassageText, rule_ref: str, defined_term: str, passage_count: int) -> list[float]:
-    """Return the values of `TRAIT_NAMES`. `passage_count` is the number of passages in the section."""
-    section = passage.section
-    return [
+def compute_traits(passages: Sequence[PassageText], rule_ref: str) -> list[list[float]]:
+    """Return the values of `TRAIT_NAMES` for each passage of one section."""
+    section = passages[0].section
+    title = section.title.lower()
+    section_traits = [
         section.kind == "amc",
         section.kind == "gm",
         section.kind == "cs",
-        bool(AUTHORITY_REFERENCE_PATTERN.search(rule_ref)),
-        bool(SYLLABUS_PATTERN.search(section.title)),
-        bool(FORM_PATTERN.search(section.title)),
+        bool(AUTHORITY_REFERENCE_PATTERN.match(rule_ref)),
+        bool(SYLLABUS_PATTERN.search(title)),
+        bool(FORM_PATTERN.search(title)),
         bool(APPENDIX_PATTERN.search(section.ref)),
-        bool(SCOPE_TITLE_PATTERN.match(section.title)),
+        bool(SCOPE_TITLE_PATTERN.match(title)),
+        math.log(len(passages)),
+    ]
+    return [section_traits + _compute_passage_traits(passage) for passage in passages]
+
+
+def _compute_passage_traits(passage: PassageText) -> list[float]:
+    return [
         any(block.kind == "table" for block in passage.blocks),
         passage.span.block_start == 0,
-        bool(defined_term),
+        bool(passage.defined_term),
+        passage.text.endswith(":"),
         bool(DURATION_PATTERN.search(passage.text)),
         bool(QUANTITY_PATTERN.search(passage.text)),
-        math.log1p(len(passage.text) / 100),
-        math.log(passage_count),
+        math.log1p(len(passage.text) / LENGTH_UNIT),
     ]

@@ -32,13 +32,34 @@ def compute_idf(counts: SparseMatrix) -> FloatArray:
 def compute_unit_vectors(counts: SparseMatrix, term_weights: FloatArray) -> SparseMatrix:
     """Return TF-IDF rows of length 1, with a logarithmic term frequency."""
     vectors = sparse.csr_array(counts, copy=True)
-    vectors.data = np.log1p(vectors.data) * term_weights[vectors.indices]
-    norms = np.sqrt(vectors.power(2).sum(axis=1))
-    vectors.data /= norms.repeat(np.diff(vectors.indptr))
+    vectors.data = np.log1p(vectors.data) * term_weights.astype(np.float32)[vectors.indices]
+    return normalize_rows(vectors)
+
+
+def normalize_rows(vectors: SparseMatrix) -> SparseMatrix:
+    """Scale each row of `vectors` to length 1, in place."""
+    rows = _list_entry_rows(vectors)
+    vectors.data /= np.sqrt(np.bincount(rows, vectors.data**2))[rows]
     return vectors
 
 
-def sum_rows(counts: SparseMatrix, rows: IntArray, groups: IntArray, group_count: int) -> SparseMatrix:
-    """Return one row for each group: row `rows[i]` of `counts` is added to group `groups[i]`."""
-    shape = (group_count, counts.shape[0])
-    return sparse.csr_array((np.ones(len(rows), np.float32), (groups, rows)), shape) @ counts
+def keep_largest(unit_vectors: SparseMatrix, count: int) -> SparseMatrix:
+    """Drop all but the `count` largest entries of each row, in place."""
+    rows = _list_entry_rows(unit_vectors)
+    # Entries lie between 0 and 1, so one sort orders them by row and then by falling value.
+    order = np.argsort(2.0 * rows - unit_vectors.data)
+    unit_vectors.data[order[np.arange(len(rows)) - unit_vectors.indptr[rows] >= count]] = 0
+    unit_vectors.eliminate_zeros()
+    return unit_vectors
+
+
+def sum_rows(counts: SparseMatrix, groups: IntArray, group_count: int) -> SparseMatrix:
+    """Return one row for each group: row `i` of `counts` is added to group `groups[i]`."""
+    coordinates = (groups, np.arange(len(groups)))
+    return (
+        sparse.csr_array((np.ones(len(groups), np.float32), coordinates), (group_count, len(groups))) @ counts
+    )
+
+
+def _list_entry_rows(matrix: SparseMatrix) -> IntArray:
+    return np.arange(matrix.shape[0]).repeat(np.diff(matrix.indptr))
