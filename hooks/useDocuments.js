@@ -1,13 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { fetchDocuments } from '../services/libraryService';
-import { STALE_TIME } from './queryConfig';
+
+export const DOCUMENTS_KEY = ['documents'];
 
 export function useDocuments() {
   return useQuery({
-    queryKey: ['documents'],
+    queryKey: DOCUMENTS_KEY,
     queryFn: ({ signal }) => fetchDocuments(signal),
-    staleTime: STALE_TIME.short,
     meta: { isPinned: true },
   });
 }

@@ -1,9 +1,72 @@
-import { FlatBar, Screen } from '../components/common';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Card, Row, RowGroup } from '../components/cards';
+import { AppText, FlatBar, Screen, SectionHeading } from '../components/common';
+import {
+  AccountRow,
+  DeleteAccountButton,
+  FollowedDocumentsRow,
+  NotificationsRow,
+  OfflineDocumentsRow,
+  ScopesRow,
+  SignOutButton,
+} from '../components/settings';
+import { useExportNotes } from '../hooks/useNotes';
+import { useScreenInsets } from '../hooks/useScreenInsets';
+import { INDEPENDENCE_NOTICE } from '../utils/notice';
+import { layout, spacing } from '../utils/theme';
 
 export function SettingsScreen() {
+  const { bottom } = useScreenInsets();
+  const exportNotes = useExportNotes();
+
   return (
     <Screen>
       <FlatBar title="Settings" />
+      <ScrollView
+        indicatorStyle="white"
+        // Touches in a dialog pass through this view, which would spend the first on the keyboard.
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[
+          layout.content,
+          styles.content,
+          { paddingBottom: bottom + spacing.lg },
+        ]}
+      >
+        <RowGroup>
+          <AccountRow />
+          <ScopesRow />
+        </RowGroup>
+        <SectionHeading title="Revisions" />
+        <RowGroup>
+          <NotificationsRow />
+          <FollowedDocumentsRow />
+        </RowGroup>
+        <SectionHeading title="Your data" />
+        <RowGroup>
+          <OfflineDocumentsRow />
+          <Row
+            icon="share-outline"
+            title="Export notes"
+            subtitle="With rule and page"
+            onPress={exportNotes}
+          />
+        </RowGroup>
+        <Card>
+          <AppText variant="bodyStrong" role="heading" aria-level={2}>
+            Independence notice
+          </AppText>
+          <AppText variant="caption" color="textMuted">
+            {INDEPENDENCE_NOTICE}
+          </AppText>
+        </Card>
+        <SignOutButton />
+        <DeleteAccountButton />
+      </ScrollView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, padding: spacing.lg },
+});

@@ -1,9 +1,18 @@
 import { httpClient } from './httpClient';
 
+/** @returns {Promise<import('./schema').CategoryOut[]>} */
+export async function fetchCategories(signal) {
+  return (await httpClient.get('/categories', { signal })).data;
+}
+
 /** @returns {Promise<import('./schema').DocumentOut[]>} */
 export async function fetchDocuments(signal) {
-  const response = await httpClient.get('/documents', { signal });
-  return response.data;
+  return (await httpClient.get('/documents', { signal })).data;
+}
+
+/** @returns {Promise<import('./schema').LibraryStatus>} */
+export async function fetchLibraryStatus(signal) {
+  return (await httpClient.get('/library/status', { signal })).data;
 }
 
 export async function saveFollow({ documentId, isFollowed }) {
@@ -11,4 +20,10 @@ export async function saveFollow({ documentId, isFollowed }) {
     method: isFollowed ? 'PUT' : 'DELETE',
     url: `/follows/${documentId}`,
   });
+}
+
+/** @returns {Promise<import('./schema').SearchHit[]>} */
+export async function searchLibrary({ query, categoryId, documentCode }, { signal, ...page }) {
+  const params = { q: query, category: categoryId, part: documentCode, ...page };
+  return (await httpClient.get('/search', { params, signal })).data;
 }

@@ -1,1 +1,2 @@
+export { ApplicabilityBadge } from './ApplicabilityBadge';
 export { BlockView } from './BlockView';

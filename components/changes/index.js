@@ -1,0 +1,1 @@
+export { RevisionChanges } from './RevisionChanges';

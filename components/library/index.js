@@ -1,0 +1,6 @@
+export { CategoryCard } from './CategoryCard';
+export { DownloadButton } from './DownloadButton';
+export { FollowButton } from './FollowButton';
+export { LastCheckCaption, MissingEditionsBanner } from './LibraryStatus';
+export { ProgressRing } from './ProgressRing';
+export { ReadingShortcuts } from './ReadingShortcuts';
