@@ -30,8 +30,8 @@ def split_passages(blocks: Sequence[Block]) -> list[PassageSpan]:
     """Return spans that cover every block. All text in one span has the same applicability dates."""
     if not blocks:
         return [PassageSpan(0, 0, ())]
-    captions = _find_captions(blocks)
-    lead_ins = _find_lead_ins(blocks, captions)
+    captions = find_captions(blocks)
+    lead_ins = find_lead_ins(blocks, captions)
     starts = list(_find_passage_starts(blocks, lead_ins, captions))
     spans = []
     for start, end in zip(starts, [*starts[1:], len(blocks)], strict=True):
@@ -41,7 +41,7 @@ def split_passages(blocks: Sequence[Block]) -> list[PassageSpan]:
     return spans
 
 
-def _find_captions(blocks: Sequence[Block]) -> set[int]:
+def find_captions(blocks: Sequence[Block]) -> set[int]:
     """Return the indexes of the headings that belong to a table or a figure."""
     captions: set[int] = set()
     for index, block in enumerate(blocks):
@@ -50,7 +50,7 @@ def _find_captions(blocks: Sequence[Block]) -> set[int]:
     return captions
 
 
-def _find_lead_ins(blocks: Sequence[Block], captions: set[int]) -> list[tuple[int, ...]]:
+def find_lead_ins(blocks: Sequence[Block], captions: set[int]) -> list[tuple[int, ...]]:
     """Return, for each block, the indexes of its subheadings and enclosing paragraphs, in order."""
     lead_ins: list[tuple[int, ...]] = []
     headings: list[int] = []
