@@ -11,6 +11,7 @@ import { showToast } from '../stores/toastStore';
 import { applyBookmarkChanges } from '../utils/bookmarks';
 import { getErrorMessage } from '../utils/errors';
 import { BOOKMARKS_KEY } from './useBookmarks';
+import { DOCUMENTS_KEY } from './useDocuments';
 import { useDownloadActions } from './useDownloads';
 import { useResume } from './useResume';
 
@@ -20,7 +21,7 @@ const FINAL_ERROR_CODES = ['bookmark_limit', 'not_found', 'invalid_request'];
 
 /** Shows a view in the library: its position, and whether the "Updated" badge remains. */
 export function applyView(queryClient, view) {
-  queryClient.setQueryData(['documents'], (documents) =>
+  queryClient.setQueryData(DOCUMENTS_KEY, (documents) =>
     documents?.map((document) =>
       document.id === view.documentId
         ? {

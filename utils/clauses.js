@@ -1,6 +1,8 @@
 const CAPTION_PATTERN = /^(Table|Figure)\b/i;
 const DOTTED_NUMBER_PATTERN = /\d\.\d/;
 
+export const isCaption = ({ kind, text }) => kind === 'heading' && CAPTION_PATTERN.test(text);
+
 /** An unnumbered paragraph that ends in a colon also leads in to the list at its own depth. */
 function isEnclosedBy(block, parent) {
   if (parent.depth !== block.depth) return parent.depth < block.depth;
@@ -12,7 +14,7 @@ function listLeadIns(blocks) {
   let openIndexes = [];
   let isInCaption = false;
   return blocks.map((block, index) => {
-    if (block.kind === 'heading') isInCaption ||= CAPTION_PATTERN.test(block.text);
+    if (block.kind === 'heading') isInCaption ||= isCaption(block);
     else if (block.marker || block.kind !== 'paragraph') isInCaption = false;
     const leadIns = openIndexes.filter((parent) => isEnclosedBy(block, blocks[parent]));
 
@@ -20,6 +22,7 @@ function listLeadIns(blocks) {
       openIndexes = [...leadIns, index];
       return leadIns;
     }
+    if (block.kind === 'heading' && !isInCaption) openIndexes = leadIns;
     // A table and its caption are centred on the page, so their depth says little.
     const isAnnounced = blocks[openIndexes.at(-1)]?.text.endsWith(':');
     return isAnnounced ? openIndexes : leadIns;

@@ -6,14 +6,13 @@ import {
   findBlockPage,
   findRanges,
   getBlockText,
+  keepAlphanumerics,
   splitQuery,
 } from './plainMatching';
 
 const MAX_HIT_COUNT = 100;
 const SNIPPET_LENGTHS = { lengthBefore: 50, lengthAfter: 130 };
 const RANKS = { wholeReference: 0, reference: 1, title: 2, phrase: 3, words: 4 };
-
-const normalizeReference = (text) => text.replace(/[^a-z0-9]/gi, '').toLowerCase();
 
 function createMatcher(query) {
   const isQuoted = /^["“].*["”]$/.test(query.trim());
@@ -22,13 +21,13 @@ function createMatcher(query) {
     phrase,
     words: isQuoted ? [phrase] : splitQuery(query).map(createWordPattern),
     // A query without a digit is not a rule number.
-    reference: /\d/.test(query) ? normalizeReference(query) : null,
+    reference: /\d/.test(query) ? keepAlphanumerics(query) : null,
   };
 }
 
 function rankHeading({ sectionRef, sectionTitle }, { phrase, reference }) {
-  if (reference && normalizeReference(sectionRef) === reference) return RANKS.wholeReference;
-  if (reference && normalizeReference(sectionRef).includes(reference)) return RANKS.reference;
+  if (reference && keepAlphanumerics(sectionRef) === reference) return RANKS.wholeReference;
+  if (reference && keepAlphanumerics(sectionRef).includes(reference)) return RANKS.reference;
   return sectionTitle.search(phrase) >= 0 ? RANKS.title : null;
 }
 

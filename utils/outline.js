@@ -1,16 +1,22 @@
-import { getHeadingText } from './plainMatching';
+import { isCaption } from './clauses';
+import { getHeadingText, keepAlphanumerics } from './plainMatching';
 
 const DIVISION_PATTERN = /^(SUBPART|SECTION|CHAPTER|PART|TITLE|ANNEX)\b/i;
 
-const normalize = (text) => text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
-
 const isRule = ({ sectionKind }) => sectionKind === 'rule' || sectionKind === 'cs';
+
+/** An AMC or GM repeats its rule's title, and names its own subject in its first subheading. */
+export function getSubject(section) {
+  const [firstBlock] = section.blocks;
+  const hasSubject = !isRule(section) && firstBlock?.kind === 'heading' && !isCaption(firstBlock);
+  return hasSubject ? firstBlock.text : '';
+}
 
 /** Returns each section's subparts and chapters: its `path` without the rule that it stands under. */
 export function listSubpartPaths(sections) {
-  const refs = new Set(sections.map(({ sectionRef }) => normalize(sectionRef)));
+  const refs = new Set(sections.map(({ sectionRef }) => keepAlphanumerics(sectionRef)));
   const startsWithRef = (words) =>
-    words.some((_, index) => refs.has(normalize(words.slice(0, index + 1).join(''))));
+    words.some((_, index) => refs.has(keepAlphanumerics(words.slice(0, index + 1).join(''))));
   const titles = new Set(sections.flatMap(({ path }) => path));
   const ruleTitles = new Set(
     [...titles].filter((title) => !DIVISION_PATTERN.test(title) && startsWithRef(title.split(' '))),
@@ -78,10 +84,10 @@ export function listOutlineRows(groups, expandedKeys) {
 
 /** Returns the rows whose heading has each word of `filterText`, however a number is punctuated. */
 export function filterOutlineRows(sections, filterText) {
-  const words = filterText.split(/\s+/).map(normalize);
+  const words = filterText.split(/\s+/).map(keepAlphanumerics);
   return sections
     .filter((section) => {
-      const heading = normalize(getHeadingText(section));
+      const heading = keepAlphanumerics(getHeadingText(section) + getSubject(section));
       return words.every((word) => heading.includes(word));
     })
     .map((section) => createSectionRow(section));

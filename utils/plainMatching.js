@@ -1,4 +1,4 @@
-export const MIN_QUERY_LENGTH = 2;
+const MIN_QUERY_LENGTH = 2;
 
 const QUOTE_PATTERN = /^["“”]+|["“”]+$/g;
 const WORD_BREAK_PATTERN = /[\s‐-―−-]+/;
@@ -11,6 +11,9 @@ function toPatternSource(word) {
     .replace(/['‘’]/g, "['‘’]")
     .replace(/["“”]/g, '["“”]');
 }
+
+/** Reduces text to its letters and digits in lower case, to compare it however it is punctuated. */
+export const keepAlphanumerics = (text) => text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
 
 export function splitQuery(query) {
   return query.trim().replace(QUOTE_PATTERN, '').split(WORD_BREAK_PATTERN).filter(Boolean);
@@ -38,8 +41,10 @@ export function findRanges(text, pattern) {
 
 export const getHeadingText = ({ sectionRef, sectionTitle }) => `${sectionRef} ${sectionTitle}`;
 
+export const getTableRowText = (cells) => cells.join(' | ');
+
 export const getBlockText = ({ rows, text }) =>
-  rows ? rows.map((cells) => cells.join(' | ')).join('\n') : text;
+  rows ? rows.map(getTableRowText).join('\n') : text;
 
 export const getRowText = ({ block, section }) =>
   block ? getBlockText(block) : getHeadingText(section);
@@ -53,16 +58,18 @@ export function cutSnippet(text, index, { lengthBefore, lengthAfter }) {
   return (start > 0 ? '…' : '') + words + (end < text.length ? '…' : '');
 }
 
-/** Returns the page of an offset in a block's text, or of the table row that holds the offset. */
-export function findBlockPage(block, index) {
-  const textBefore = getBlockText(block).slice(0, index);
-  let position = Array.from(textBefore).length;
-  if (block.rows) {
-    let length = 0;
-    position = block.rows.findIndex((cells) => {
-      length += getBlockText({ rows: [cells] }).length + 1;
-      return length > index;
-    });
-  }
+function findTableRowIndex(rows, textIndex) {
+  let length = 0;
+  return rows.findIndex((cells) => {
+    length += getTableRowText(cells).length + 1;
+    return length > textIndex;
+  });
+}
+
+/** Returns the page on which `getBlockText(block)[textIndex]` is printed. */
+export function findBlockPage(block, textIndex) {
+  const position = block.rows
+    ? findTableRowIndex(block.rows, textIndex)
+    : countCodePoints(block.text, textIndex);
   return block.page + block.pageBreaks.filter((pageBreak) => pageBreak <= position).length;
 }

@@ -2,7 +2,7 @@ import { findSectionAtPage } from './contents';
 import { getRowText } from './plainMatching';
 import { getLastPage } from './textRows';
 
-const EXCERPT_LENGTH = 40;
+const EXCERPT_LENGTH = 160;
 
 /**
  * One point of a revision, as both views need it.
@@ -14,14 +14,17 @@ const EXCERPT_LENGTH = 40;
  * @property {string} [excerpt] The text at this point, by which the portal finds it on the page.
  */
 
+/** The excerpt ends with its page or its table cell, where the PDF's text goes on differently. */
+function cutExcerpt(row, textIndex) {
+  const pageEnd = row.block?.pageBreaks.find((offset) => offset > textIndex) ?? Infinity;
+  const text = getRowText(row).slice(textIndex, Math.min(textIndex + EXCERPT_LENGTH, pageEnd));
+  return text.split(/ \| |\n/)[0];
+}
+
 /** @returns {Position} */
 export function getRowPosition({ rows }, rowIndex, page = rows[rowIndex].page, textIndex = 0) {
   const row = rows[rowIndex];
-  // The PDF orders the text of a table's cells in its own way.
-  const [excerpt] = getRowText(row)
-    .slice(textIndex, textIndex + EXCERPT_LENGTH)
-    .split(/ \| |\n/);
-  return { page, rowIndex, section: row.section, excerpt };
+  return { page, rowIndex, section: row.section, excerpt: cutExcerpt(row, textIndex) };
 }
 
 /** Returns the top of a page. A page outside the revision gives the nearest one. */

@@ -1,19 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { pressButton, typeInto } from '../support';
 import {
   expectReaderAt,
   findPageIndicator,
   findPdfView,
+  goToPage,
   openReader,
   scrollPdfTo,
 } from '../support/reader';
-
-async function goToPage(text) {
-  await pressButton(/Go to page$/);
-  await typeInto('Page number', text);
-  await pressButton('Go');
-}
 
 function resizePdf(width, height) {
   const nativeEvent = { layout: { width, height } };
@@ -105,4 +101,15 @@ it('keeps the page when a bar changes the height of the view', async () => {
   (await findPdfView()).applyLayout();
 
   await expectReaderAt('Part-ORO', 8);
+});
+
+it('opens a web link of the PDF, and no link to another app', async () => {
+  await openReader();
+  const { onPressLink } = (await findPdfView()).props;
+  Linking.openURL.mockResolvedValue();
+
+  onPressLink('tel:112');
+  onPressLink('https://example.org/rule');
+
+  expect(Linking.openURL.mock.calls).toEqual([['https://example.org/rule']]);
 });

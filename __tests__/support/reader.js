@@ -1,9 +1,9 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 
 import { findDocument } from '../../dev/testAccounts';
-import { renderSignedInApp } from './app';
+import { pressButton, renderSignedInApp, typeInto } from './app';
 import { pdfViews } from './native/pdf';
-import { createAccount } from './server';
+import { createAccount, devApi } from './server';
 
 export const getReaderUrl = (document, params = {}) =>
   `readback://documents/${document.id}?${new URLSearchParams(params)}`;
@@ -38,4 +38,26 @@ export async function expectReaderAt(code, page) {
   await screen.findByRole('button', { name: new RegExp(`^${code}, .* Choose a revision`) });
   await findPageIndicator(new RegExp(`^Page ${page} of`));
   await waitFor(() => expect(pdfViews.at(-1)?.page).toBe(page));
+}
+
+export async function goToPage(text) {
+  await pressButton(/Go to page$/);
+  await typeInto('Page number', text);
+  await pressButton('Go');
+}
+
+/** Waits until `text` is in the first row of the text view, which a jump puts at the top. */
+export async function expectTopRow(text) {
+  await waitFor(() => within(screen.getAllByTestId('text-row')[0]).getByText(text));
+}
+
+export async function fetchSection({ api }, revisionId, sectionRef) {
+  const { data: sections } = await api.get(`/revisions/${revisionId}/sections`);
+  return sections.find((section) => section.sectionRef === sectionRef);
+}
+
+/** Publishes the next Air Operations edition, and returns Part-ORO with it as its revision. */
+export async function publishEdition(account) {
+  await devApi.post('/dev/editions');
+  return findDocument(account, 'Part-ORO');
 }

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
-import { findRanges, getBlockText } from '../../utils/plainMatching';
+import { findRanges, getTableRowText } from '../../utils/plainMatching';
 import { colors, layout, spacing } from '../../utils/theme';
 import { BlockView } from '../blocks';
 import { AppText } from '../common';
@@ -15,7 +15,7 @@ function findOwnSourceAct({ section, block, blockIndex }) {
 function highlightMatches(block, pattern) {
   if (!pattern) return block;
   if (!block.rows) return { ...block, highlights: findRanges(block.text, pattern) };
-  const isMatch = (rowIndex) => getBlockText({ rows: [block.rows[rowIndex]] }).search(pattern) >= 0;
+  const isMatch = (rowIndex) => getTableRowText(block.rows[rowIndex]).search(pattern) >= 0;
   return { ...block, highlightedRows: [...block.rows.keys()].filter(isMatch) };
 }
 

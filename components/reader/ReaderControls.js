@@ -10,7 +10,7 @@ import { AppText, Gradient, Icon } from '../common';
 const PEN_SIZE = 56;
 const MAX_SHOWN_NOTE_COUNT = 99;
 // The controls cover the page, so their text grows less than the text that is read.
-const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
+const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.15 };
 
 /** The height that the controls cover, above the bottom inset. */
 export const CONTROLS_HEIGHT = PEN_SIZE + 2 * spacing.md;

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { useSetFollowed } from '../../hooks/useFollow';
+import { useSetFollowed } from '../../hooks/useFollows';
 import { useRevisions } from '../../hooks/useRevisions';
 import { formatCount } from '../../utils/text';
-import { colors, layout, radii, spacing } from '../../utils/theme';
+import { colors, radii, spacing } from '../../utils/theme';
 import { TextLink } from '../buttons';
 import { Row } from '../cards';
 import { AppText, Badge, Icon, SectionHeading } from '../common';
@@ -89,7 +89,7 @@ function RevisionCard({ revision, isOpen, isCurrent, onSelect, onOpenChanges }) 
       />
       {onOpenChanges && (
         <View style={styles.changes}>
-          <AppText variant="caption" color="textSecondary" numberOfLines={3} style={layout.fill}>
+          <AppText variant="caption" color="textSecondary" numberOfLines={3}>
             {revision.summary}
           </AppText>
           <TextLink label="See changes" onPress={onOpenChanges} />
@@ -108,7 +108,8 @@ const styles = StyleSheet.create({
   },
   openCard: { borderColor: colors.accent },
   changes: {
-    ...layout.row,
+    alignItems: 'flex-start',
+    gap: spacing.xs,
     marginHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderTopWidth: 1,

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { getSubject } from '../../utils/outline';
 import { layout, radii, sizes, spacing, tones } from '../../utils/theme';
 import { Touchable } from '../buttons';
 import { AppText, SectionKindLabel } from '../common';
@@ -7,10 +8,11 @@ import { AppText, SectionKindLabel } from '../common';
 /** A section in a list: its kind, number, page and title. `trailing` is a button of its own. */
 export function SectionRow({ section, isCurrent = false, trailing, style, onPress }) {
   const { sectionKind, sectionRef, sectionTitle, page } = section;
+  const title = getSubject(section) || sectionTitle;
   return (
     <View style={[styles.row, isCurrent && styles.currentRow, style]}>
       <Touchable
-        aria-label={`${sectionRef} ${sectionTitle}, page ${page}`}
+        aria-label={`${sectionRef} ${title}, page ${page}`}
         isSelected={isCurrent}
         onPress={onPress}
         style={styles.button}
@@ -28,9 +30,9 @@ export function SectionRow({ section, isCurrent = false, trailing, style, onPres
             p. {page}
           </AppText>
         </View>
-        {Boolean(sectionTitle) && (
+        {Boolean(title) && (
           <AppText variant="caption" color="textSecondary" numberOfLines={2}>
-            {sectionTitle}
+            {title}
           </AppText>
         )}
       </Touchable>
