@@ -13,8 +13,8 @@ export function useNoteSync() {
     if (!token) return undefined;
     const stopNoteSync = startNoteSync(accountId, token);
     return () => {
-      const { user, isExpired } = useSessionStore.getState();
-      stopNoteSync({ isSignOut: user === null && !isExpired });
+      const { user, expiredEmail } = useSessionStore.getState();
+      stopNoteSync({ isSignOut: user === null && expiredEmail === null });
     };
   }, [accountId, token]);
 

@@ -1,7 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState, RefreshControl } from 'react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import {
+  changeAppState,
   createAccount,
   findDocument,
   network,
@@ -157,15 +158,10 @@ describe('a change on another device', () => {
 
   it('appears when the app returns to the foreground', async () => {
     muteLiveSocket();
-    AppState.addEventListener.mockClear();
     await openTabWithNote();
     await patchNote(account, note, 'Edited');
 
-    act(() => {
-      for (const [event, listener] of AppState.addEventListener.mock.calls) {
-        if (event === 'change') listener('active');
-      }
-    });
+    changeAppState('active');
 
     expect(await screen.findByText('Edited')).toBeVisible();
   });

@@ -1,18 +1,6 @@
-import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 
-import { getDatabaseUrl } from '../support/server';
-
-function runSql(sql) {
-  const options = [
-    '--no-psqlrc',
-    '--quiet',
-    '--tuples-only',
-    '--no-align',
-    '--set=ON_ERROR_STOP=1',
-  ];
-  return execFileSync('psql', [...options, getDatabaseUrl()], { input: sql, encoding: 'utf8' });
-}
+import { runSql } from '../support/database';
 
 /** Creates a note as another device of `account` would. */
 export async function postNote({ api }, document, fields) {
