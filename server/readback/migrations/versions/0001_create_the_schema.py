@@ -122,7 +122,6 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["category_id"], ["categories.id"], name=op.f("fk_documents_category_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_documents")),
         sa.UniqueConstraint("code", name=op.f("uq_documents_code")),
-        sa.UniqueConstraint("current_revision_id", name=op.f("uq_documents_current_revision_id")),
     )
     op.create_table(
         "question_charges",
