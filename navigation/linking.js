@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 
 const NUMERIC_READER_PARAMS = { page: Number, blockIndex: Number };
+const isTrue = (text) => text === 'true';
 
 export const linking = {
   prefixes: ['readback://'],
@@ -22,7 +23,7 @@ export const linking = {
       },
       Answer: 'answers/:conversationId',
       Reader: { path: 'documents/:documentId', parse: NUMERIC_READER_PARAMS },
-      Changes: 'changes/:revisionId',
+      Changes: { path: 'changes/:revisionId', parse: { rulesOnly: isTrue, withNotes: isTrue } },
       Settings: 'settings',
     },
   },

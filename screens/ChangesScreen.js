@@ -21,7 +21,7 @@ const FINAL_ERRORS = {
 
 /** The filters live in the route's params, so that a filtered list has an address. */
 export function ChangesScreen({ navigation, route }) {
-  const { revisionId, filter, subpart } = route.params;
+  const { revisionId, ...filters } = route.params;
   const comparison = useComparison(revisionId);
   const documentCode = comparison.data?.documentCode;
   const finalError = FINAL_ERRORS[comparison.error?.code];
@@ -33,7 +33,7 @@ export function ChangesScreen({ navigation, route }) {
   if (comparison.data) {
     return (
       <Screen>
-        <RevisionChanges key={revisionId} comparison={comparison.data} {...{ filter, subpart }} />
+        <RevisionChanges key={revisionId} comparison={comparison.data} filters={filters} />
       </Screen>
     );
   }

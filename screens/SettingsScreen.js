@@ -11,13 +11,15 @@ import {
   ScopesRow,
   SignOutButton,
 } from '../components/settings';
-import { useExportNotes } from '../hooks/useNotes';
+import { useExportNotes, useNoteCount } from '../hooks/useNotes';
 import { useScreenInsets } from '../hooks/useScreenInsets';
 import { INDEPENDENCE_NOTICE } from '../utils/notice';
+import { formatCount } from '../utils/text';
 import { layout, spacing } from '../utils/theme';
 
 export function SettingsScreen() {
   const { bottom } = useScreenInsets();
+  const noteCount = useNoteCount();
   const exportNotes = useExportNotes();
 
   return (
@@ -48,7 +50,11 @@ export function SettingsScreen() {
           <Row
             icon="share-outline"
             title="Export notes"
-            subtitle="With rule and page"
+            subtitle={
+              noteCount > 0
+                ? `${formatCount(noteCount, 'note')}, with rule and page`
+                : 'No notes yet'
+            }
             onPress={exportNotes}
           />
         </RowGroup>

@@ -1,5 +1,5 @@
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { Dimensions, Linking } from 'react-native';
+import { AppState, Dimensions, Linking } from 'react-native';
 import * as zustand from 'zustand';
 
 import App from '../../App';
@@ -21,6 +21,7 @@ beforeEach(() => {
 /** Starts the app as a new process would: with the device's storage, and nothing in memory. */
 export async function renderApp({ url = null } = {}) {
   zustand.resetStores();
+  AppState.addEventListener.mockClear();
   Linking.getInitialURL.mockResolvedValue(url);
   render(<App />);
   await screen.findAllByRole('heading');
@@ -44,6 +45,15 @@ export async function restartApp(options) {
 export function setAirplaneMode(isOn) {
   network.setReachable(!isOn);
   act(() => setConnected(!isOn));
+}
+
+/** @param {'active' | 'background'} state */
+export function changeAppState(state) {
+  act(() => {
+    for (const [event, listener] of AppState.addEventListener.mock.calls) {
+      if (event === 'change') listener(state);
+    }
+  });
 }
 
 /** Waits until the button is there and enabled, then presses it. */

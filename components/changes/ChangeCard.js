@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { CHANGE_TYPES } from '../../utils/changes';
 import { formatDate, isFutureDate } from '../../utils/dates';
 import { layout, spacing } from '../../utils/theme';
@@ -26,15 +27,7 @@ export function ChangeCard({ change, comparison, notes = [], onOpenLocation }) {
 
   return (
     <Card>
-      <View style={layout.row}>
-        <SectionKindLabel kind={change.sectionKind} />
-        <View style={styles.reference}>
-          <AppText variant="reference" style={styles.referenceText}>
-            {sectionRef}
-          </AppText>
-          <Badge {...CHANGE_TYPES[changeType]} />
-        </View>
-      </View>
+      <ChangeReference change={change} />
       <ChangeTitle change={change} />
       {change.diff.length > 0 && <ChangeText change={change} />}
       <ApplicabilityBadge
@@ -55,6 +48,21 @@ export function ChangeCard({ change, comparison, notes = [], onOpenLocation }) {
         <NoteRow key={note.id} note={note} onOpenLocation={onOpenLocation} />
       ))}
     </Card>
+  );
+}
+
+function ChangeReference({ change: { sectionKind, sectionRef, changeType } }) {
+  const { isLargeText } = useWindowLayout();
+  const reference = <AppText variant="reference">{sectionRef}</AppText>;
+  return (
+    <>
+      <View style={layout.row}>
+        <SectionKindLabel kind={sectionKind} />
+        <View style={layout.fill}>{!isLargeText && reference}</View>
+        <Badge {...CHANGE_TYPES[changeType]} />
+      </View>
+      {isLargeText && reference}
+    </>
   );
 }
 
@@ -83,14 +91,6 @@ function NoteRow({ note: { text, revisionId, page }, onOpenLocation }) {
 }
 
 const styles = StyleSheet.create({
-  reference: {
-    ...layout.row,
-    flex: 1,
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    rowGap: spacing.xs,
-  },
-  referenceText: { maxWidth: '100%' },
   note: { marginTop: spacing.xs },
   noteRow: { paddingHorizontal: 0, paddingBottom: 0 },
 });

@@ -7,27 +7,29 @@ import { countChanges, formatRevisionSpan } from '../../utils/changes';
 import { colors, sizes, spacing } from '../../utils/theme';
 import { IconButton } from '../buttons';
 import { EmptyState, FlatBar, ListSkeleton, SectionHeading, StateList } from '../common';
+import { ChangeCounts } from '../updates';
 import { ChangeCard } from './ChangeCard';
 import { ChangeFilters } from './ChangeFilters';
 
 // A card is about half a screen tall.
 const INITIAL_CARD_COUNT = 6;
 
-const NO_MATCH_MESSAGES = {
-  rules: 'No binding rule changed here, only CS, AMC or GM.',
-  notes: 'No rule with one of your notes changed here.',
-};
+const NO_FILTERS = { rulesOnly: undefined, withNotes: undefined, subpart: undefined };
+
+function describeNoMatch({ rulesOnly, subpart, withNotes }) {
+  const subject = `No ${rulesOnly ? 'binding rule' : 'section'}${withNotes ? ' with your notes' : ''}`;
+  return `${subject} changed in this ${subpart ? 'subpart' : 'revision'}.`;
+}
 
 /** The bar, the filters and the list of a loaded `comparison`. */
-export function RevisionChanges({ comparison, filter, subpart }) {
+export function RevisionChanges({ comparison, filters }) {
   const navigation = useNavigation();
   const { documentId, documentCode, revision, sectionKeys } = comparison;
   const notesByKey = useNotesBySectionKey(documentId);
-  const notedKeys = sectionKeys.filter((key) => notesByKey.has(key));
   const changeFilter = {
-    subpart,
-    ...(filter === 'rules' && { binding: true }),
-    ...(filter === 'notes' && { sectionKeys: notedKeys }),
+    binding: filters.rulesOnly,
+    subpart: filters.subpart,
+    sectionKeys: filters.withNotes ? sectionKeys.filter((key) => notesByKey.has(key)) : undefined,
   };
   const changes = useChanges(revision.id, changeFilter);
   const exportChanges = useExportChanges(comparison, changeFilter);
@@ -55,9 +57,9 @@ export function RevisionChanges({ comparison, filter, subpart }) {
     <EmptyState
       icon="funnel-outline"
       title="No changes match"
-      message={NO_MATCH_MESSAGES[filter]}
+      message={describeNoMatch(filters)}
       actionLabel="Show all changes"
-      onAction={() => navigation.setParams({ filter: undefined, subpart: undefined })}
+      onAction={() => navigation.setParams(NO_FILTERS)}
     />
   ) : (
     <EmptyState
@@ -69,12 +71,15 @@ export function RevisionChanges({ comparison, filter, subpart }) {
     />
   );
 
-  const filters = (
-    <ChangeFilters
-      {...{ comparison, filter, subpart }}
-      notedCount={notedKeys.length}
-      onChange={(params) => navigation.setParams(params)}
-    />
+  const header = (
+    <View style={styles.header}>
+      <ChangeCounts update={comparison} />
+      <ChangeFilters
+        subparts={comparison.subparts}
+        filters={filters}
+        onChange={(params) => navigation.setParams(params)}
+      />
+    </View>
   );
 
   return (
@@ -95,7 +100,7 @@ export function RevisionChanges({ comparison, filter, subpart }) {
         query={changes}
         renderItem={renderChange}
         initialNumToRender={INITIAL_CARD_COUNT}
-        ListHeaderComponent={hasChanges ? filters : null}
+        ListHeaderComponent={hasChanges ? header : null}
         empty={emptyState}
         skeleton={<ListSkeleton variant="text" />}
         errorTitle="Could not load the changes"
@@ -105,6 +110,7 @@ export function RevisionChanges({ comparison, filter, subpart }) {
 }
 
 const styles = StyleSheet.create({
+  header: { gap: spacing.sm, marginBottom: -spacing.xs },
   item: { gap: spacing.md },
   progress: { width: sizes.touchTarget },
 });

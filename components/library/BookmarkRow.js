@@ -25,8 +25,8 @@ function useCurrentLocation(bookmark, revisionId) {
 
 function describeLocation(bookmark, { status, page }, revisionLabel) {
   if (status === 'removed') return `not in ${revisionLabel}`;
-  if (status === 'unchanged' || status === 'changed') return `now on page ${page}`;
-  return `page ${bookmark.page}`;
+  if (status === 'unchanged' || status === 'changed') return `now on page\u00A0${page}`;
+  return `page\u00A0${bookmark.page}`;
 }
 
 export function BookmarkRow({ bookmark, document, onOpenLocation }) {

@@ -10,7 +10,7 @@ export function CategoryCard({ category, isExpanded, onToggle, onOpenDocument })
   const followedCount = documents.filter(({ isFollowed }) => isFollowed).length;
   const counts = [
     formatCount(documents.length, 'document'),
-    followedCount > 0 && `${followedCount} followed`,
+    followedCount > 0 && `${followedCount}\u00A0followed`,
   ];
 
   return (

@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import { useDownloadActions, useDownloadState } from '../../hooks/useDownloads';
 import { IconButton } from '../buttons';
-import { ConfirmDialog } from '../modals';
 import { ProgressRing } from './ProgressRing';
+import { RemoveDownloadDialog } from './RemoveDownloadDialog';
 
 const APPEARANCES = {
   none: { icon: 'cloud-download-outline', color: 'textMuted', action: 'Download' },
@@ -22,11 +22,6 @@ export function DownloadButton({ document }) {
     return <ProgressRing label={`Downloading ${document.code}`} progress={progress} />;
   }
 
-  function confirmRemoval() {
-    setIsConfirming(false);
-    removeDocument(document.id);
-  }
-
   const { icon, color, action } = APPEARANCES[status];
   return (
     <>
@@ -39,14 +34,11 @@ export function DownloadButton({ document }) {
           status === 'downloaded' ? setIsConfirming(true) : downloadDocument(document)
         }
       />
-      <ConfirmDialog
-        isDestructive
+      <RemoveDownloadDialog
         isVisible={isConfirming}
-        title={`Remove ${document.code} from this device?`}
-        message="You will need a connection to open it again. Your notes and bookmarks stay."
-        confirmLabel="Remove"
-        onConfirm={confirmRemoval}
-        onCancel={() => setIsConfirming(false)}
+        subject={document.code}
+        onRemove={() => removeDocument(document.id)}
+        onClose={() => setIsConfirming(false)}
       />
     </>
   );

@@ -4,3 +4,4 @@ export { FollowButton } from './FollowButton';
 export { LastCheckCaption, MissingEditionsBanner } from './LibraryStatus';
 export { ProgressRing } from './ProgressRing';
 export { ReadingShortcuts } from './ReadingShortcuts';
+export { RemoveDownloadDialog } from './RemoveDownloadDialog';

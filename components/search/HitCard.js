@@ -10,15 +10,10 @@ import { AppText, Badge, HighlightedText, SectionKindLabel } from '../common';
 export function HitCard({ hit, isSuperseded, onOpen }) {
   return (
     <Card onPress={() => onOpen(hit)}>
-      <View style={styles.source}>
-        <View style={[layout.row, styles.reference]}>
-          <SectionKindLabel isStatic kind={hit.sectionKind} />
-          <AppText variant="reference" style={styles.reference}>
-            {hit.sectionRef}
-          </AppText>
-        </View>
-        <AppText variant="caption" color="textMuted">
-          {`${hit.documentCode} · p.\u00A0${hit.page}`}
+      <View style={layout.row}>
+        <SectionKindLabel isStatic kind={hit.sectionKind} />
+        <AppText variant="reference" style={layout.fill}>
+          {hit.sectionRef}
         </AppText>
       </View>
       <View style={styles.text}>
@@ -34,21 +29,18 @@ export function HitCard({ hit, isSuperseded, onOpen }) {
           />
         )}
       </View>
-      <ApplicabilityBadge applicableFrom={hit.applicableFrom} />
-      {isSuperseded && (
-        <Badge
-          label={`Earlier revision: ${hit.revisionLabel}`}
-          tone="warning"
-          style={styles.badge}
-        />
-      )}
+      <View style={styles.source}>
+        <AppText variant="caption" color="textMuted">
+          {`${hit.documentCode} · page\u00A0${hit.page}`}
+        </AppText>
+        <ApplicabilityBadge applicableFrom={hit.applicableFrom} />
+        {isSuperseded && <Badge label={`Earlier revision: ${hit.revisionLabel}`} tone="warning" />}
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   source: { ...layout.row, flexWrap: 'wrap', justifyContent: 'space-between', rowGap: spacing.xs },
-  reference: { flexShrink: 1, maxWidth: '100%' },
   text: { gap: spacing.xs },
-  badge: { alignSelf: 'flex-start' },
 });

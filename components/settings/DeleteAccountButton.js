@@ -15,7 +15,7 @@ const STEPS = {
   consequences: {
     title: 'Delete your account?',
     message:
-      'Your notes, conversations, bookmarks and follows are deleted on every device, and this device’s downloads are removed.',
+      'This deletes your notes, conversations, bookmarks, follows and this device’s downloads, and signs you out everywhere.',
     confirmLabel: 'Continue',
   },
   confirmation: {

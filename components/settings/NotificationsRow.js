@@ -26,11 +26,7 @@ export function NotificationsRow() {
       <Row
         icon="notifications-outline"
         title={TITLE}
-        subtitle={
-          permission === 'unsupported'
-            ? 'On your phone, for documents you follow'
-            : 'For documents you follow'
-        }
+        subtitle={permission === 'unsupported' ? 'Sent to your phone' : 'For documents you follow'}
         trailing={<Toggle label={TITLE} value={isEnabled} onValueChange={setEnabled} />}
       />
       {isEnabled && <DeliveryWarning />}

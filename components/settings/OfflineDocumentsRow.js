@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import { useIsOnline } from '../../hooks/useConnectivity';
@@ -11,12 +10,11 @@ import {
 import { formatFileSize } from '../../utils/fileSize';
 import { formatCount } from '../../utils/text';
 import { layout } from '../../utils/theme';
-import { Button, IconButton, TextLink } from '../buttons';
+import { Button, TextLink } from '../buttons';
 import { AppText, Banner } from '../common';
-import { DownloadButton, ProgressRing } from '../library';
-import { ConfirmDialog } from '../modals';
-import { DocumentList } from './DocumentList';
+import { ProgressRing } from '../library';
 import { SheetRow } from './SheetRow';
+import { StoredDocuments } from './StoredDocuments';
 
 export function OfflineDocumentsRow() {
   const { byDocumentId, totalByteCount } = useOfflineDocuments();
@@ -32,7 +30,7 @@ export function OfflineDocumentsRow() {
         connection.
       </AppText>
       <FollowedDownloads />
-      {byDocumentId.size > 0 && <StoredDocuments copiesByDocumentId={byDocumentId} />}
+      <StoredDocuments />
     </SheetRow>
   );
 }
@@ -80,64 +78,5 @@ function FollowedDownloads() {
       disabled={!isOnline}
       onPress={() => downloadDocuments(missingDocuments)}
     />
-  );
-}
-
-function StoredDocuments({ copiesByDocumentId }) {
-  const { data: documents = [] } = useDocuments();
-  const { removeDocument, removeAllDocuments } = useDownloadActions();
-  const [isConfirming, setIsConfirming] = useState(false);
-
-  function getRowProps(document) {
-    const { revision, byteCount } = copiesByDocumentId.get(document.id);
-    const isOutdated = revision.id !== document.currentRevision.id;
-    return {
-      subtitle: `${revision.label} · ${formatFileSize(byteCount)}`,
-      children: isOutdated && (
-        <AppText variant="caption" color="warning">
-          {document.currentRevision.label} is newer
-        </AppText>
-      ),
-      trailing: (
-        <View style={layout.row}>
-          {isOutdated && <DownloadButton document={document} />}
-          <IconButton
-            icon="trash-outline"
-            label={`Remove ${document.code} from this device`}
-            size={20}
-            color="textMuted"
-            onPress={() => removeDocument(document.id)}
-          />
-        </View>
-      ),
-    };
-  }
-
-  function confirmRemoval() {
-    setIsConfirming(false);
-    removeAllDocuments();
-  }
-
-  return (
-    <>
-      <DocumentList
-        documents={documents.filter(({ id }) => copiesByDocumentId.has(id))}
-        getRowProps={getRowProps}
-      />
-      <Button
-        variant="dangerGhost"
-        label="Remove all downloads"
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmDialog
-        isDestructive
-        isVisible={isConfirming}
-        title="Remove all downloads?"
-        message="You will need a connection to open these documents again. Your notes and bookmarks stay."
-        confirmLabel="Remove"
-        onConfirm={confirmRemoval}
-        onCancel={() => setIsConfirming(false)}
-      />
-    </>
   );
 }

@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { CHANGE_TYPES, countChanges, formatRevisionSpan } from '../../utils/changes';
+import { countChanges, formatRevisionSpan } from '../../utils/changes';
 import { layout, radii, spacing } from '../../utils/theme';
 import { TextLink, Touchable } from '../buttons';
 import { Card, Row } from '../cards';
 import { AppText, Badge, Icon } from '../common';
+import { ChangeCounts } from './ChangeCounts';
 
 export function UpdateCard({ update, onOpenRevision, onOpenChanges }) {
   const hasChanges = countChanges(update) > 0;
@@ -39,17 +40,6 @@ export function UpdateCard({ update, onOpenRevision, onOpenChanges }) {
   );
 }
 
-function ChangeCounts({ update }) {
-  return (
-    <View style={styles.counts}>
-      {Object.entries(CHANGE_TYPES).map(([changeType, { tone }]) => {
-        const count = update[`${changeType}Count`];
-        return count > 0 && <Badge key={changeType} label={`${count} ${changeType}`} tone={tone} />;
-      })}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   target: { borderRadius: radii.card },
   heading: { paddingBottom: spacing.sm },
@@ -61,5 +51,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.lg,
   },
-  counts: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: spacing.xs },
 });

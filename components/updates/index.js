@@ -1,1 +1,2 @@
+export { ChangeCounts } from './ChangeCounts';
 export { UpdateCard } from './UpdateCard';
