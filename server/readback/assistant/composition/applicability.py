@@ -9,7 +9,7 @@ from readback.assistant.composition.outline import Node, Outline
 def add_dated_blocks(
     outline: Outline, clause: Node, collapsed_by_index: Mapping[int, bool], today: date
 ) -> dict[int, bool]:
-    """Return `collapsed_by_index` with the future text of `clause` and the bracket lines that still matter."""
+    """Return `collapsed_by_index` with the future text of `clause` and the bracket lines that matter."""
     selected = dict(collapsed_by_index) | dict.fromkeys(_list_future_indexes(outline, clause), True)
     dated_quotes = {}
     for index, block in enumerate(outline.blocks):

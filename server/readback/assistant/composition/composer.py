@@ -7,8 +7,8 @@ from sqlalchemy.orm import Session
 
 from readback.assistant.composition.candidates import load_candidates
 from readback.assistant.composition.confidence import is_weak_match
-from readback.assistant.composition.matching import QuestionTerms, select_figure_pattern
 from readback.assistant.composition.presentation import create_citations
+from readback.assistant.composition.question_terms import QuestionTerms, select_figure_pattern
 from readback.assistant.composition.quotes import build_quotes
 from readback.assistant.composition.selection import select_quotes
 from readback.assistant.models import Citation

@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from readback.assistant.composition.matching import QuestionTerms
+from readback.assistant.composition.question_terms import QuestionTerms
 from readback.assistant.composition.quotes import Quote
 from readback.retrieval.contracts import Retrieval
 

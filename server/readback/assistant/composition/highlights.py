@@ -2,35 +2,52 @@
 
 import re
 
-from readback.assistant.composition.matching import QuestionTerms
+from readback.assistant.composition.question_terms import QuestionTerms
 from readback.library.blocks import Block
 from readback.retrieval.text import extract_terms
 from readback.schemas import TextRange
 
 SENTENCE_PATTERN = re.compile(r"\S.*?(?:(?<!e\.g)(?<!i\.e)\.(?= [A-Z‘])|$)", re.DOTALL)
-PHRASE_PATTERN = re.compile(r"\S(?:\([^()]*\)|.)*?(?:[,;:](?= )|$)", re.DOTALL)
-TRAILING_PATTERN = re.compile(r"(?:[;,] (?:and|or|and/or))?[\s.;:,]*$")
-MEANING_SWITCH_PATTERN = re.compile(
-    r"\b(?:not|no|never|only|unless|except|if|when|where|provided)\b", re.IGNORECASE
+# A comma ends a phrase only before certain words, so "take-offs, approaches and landings" stays whole.
+PHRASE_PATTERN = re.compile(
+    r"\S(?:\([^()]*\)|.)*?"
+    r"(?:[;:](?= )|$|,(?= (?:the|an?|in|if|when|where|for|at|to|as|taking|which|shall) ))",
+    re.DOTALL,
 )
+TRAILING_PATTERN = re.compile(r"(?:[;,] (?:and|or|and/or))?[\s.;:,]*$")
+DEFINIENDUM_PATTERN = re.compile(r"[‘'“\"].{2,170}? means,? ")
 CLOCK_TIME_PATTERN = re.compile(
-    r"\b([01]?\d|2[0-3])(?::([0-5]\d)|(?<=\d\d)([0-5]\d)|(?= ?[ap]m\b)) ?([ap]m\b)?"
+    r"\b([01]?\d|2[0-3])(?::([0-5]\d)|(?= ?[ap]m\b)) ?([ap]m\b)?|\b(0\d)([0-5]\d)\b"
 )
 CLOCK_RANGE_PATTERN = re.compile(r"(\d\d):?(\d\d) ?[–-] ?(\d\d):?(\d\d)")
-MAX_SPAN_WORD_COUNT = 32
+MIN_SENTENCE_WORD_COUNT = 6
+"""A shorter sentence at the start of a paragraph is its title."""
+MAX_SPAN_WORD_COUNT = 45
+MAX_FIGURE_SPAN_WORD_COUNT = 28
+FIGURE_BONUS = 0.4
+LATER_SENTENCE_PENALTY = 0.15
 MAX_HIGHLIGHTED_ROW_COUNT = 2
 MIN_ROW_WEIGHT = 0.2
-FIGURE_WEIGHT = 0.3
+
+Span = tuple[int, int]
 
 
 def find_answer_span(text: str, question: QuestionTerms) -> TextRange | None:
-    """Return the best sentence of `text`, or the best phrases of a long one."""
-    sentences = [match.span() for match in SENTENCE_PATTERN.finditer(text)]
-    if not sentences:
+    """Return the best sentence of `text` or, of a long one, the phrases around the figure that was asked for.
+
+    Return None for a long sentence without a figure, and for one that only introduces a list.
+    """
+    span = _select_sentence(text, question)
+    sentence = text[slice(*span)]
+    if definiendum := DEFINIENDUM_PATTERN.match(sentence):
+        span = (span[0] + definiendum.end(), span[1])
+    word_count = len(text[slice(*span)].split())
+    has_figure = question.has_figure(sentence)
+    if has_figure and word_count > MAX_FIGURE_SPAN_WORD_COUNT and not definiendum:
+        span = _select_phrases(text, span, question)
+    elif word_count > MAX_SPAN_WORD_COUNT or not word_count or (sentence.endswith(":") and not has_figure):
         return None
-    start, end = max(sentences, key=lambda span: _score_text(text[slice(*span)], question))
-    if len(text[start:end].split()) > MAX_SPAN_WORD_COUNT:
-        start, end = _narrow_sentence(text, start, end, question)
+    start, end = span
     return TextRange(start=start, end=start + len(TRAILING_PATTERN.sub("", text[start:end], count=1)))
 
 
@@ -44,41 +61,58 @@ def find_answer_rows(table: Block, question: QuestionTerms, question_text: str) 
         index: {term for term in extract_terms(" ".join(row)) if not term[0].isdigit()}
         for index, row in body.items()
     }
-    shared_terms = set.intersection(*row_terms.values()) if row_terms else set()
-    weights = {index: question.sum_weights(terms - shared_terms) for index, terms in row_terms.items()}
+    header_terms = extract_terms(
+        " ".join(" ".join(row) for row in (table.rows or [])[: table.header_row_count])
+    )
+    weights = {
+        index: question.sum_weights(terms.difference(header_terms)) for index, terms in row_terms.items()
+    }
     best_weight = max([MIN_ROW_WEIGHT, *weights.values()])
-    rows = [index for index, weight in weights.items() if weight == best_weight]
-    return rows if len(rows) <= MAX_HIGHLIGHTED_ROW_COUNT else []
+    rows = [index for index, weight in weights.items() if weight >= best_weight]
+    return rows if len(rows) <= min(MAX_HIGHLIGHTED_ROW_COUNT, len(body) - 1) else []
 
 
-def _score_text(text: str, question: QuestionTerms) -> float:
-    return question.sum_weights(extract_terms(text)) + FIGURE_WEIGHT * question.has_figure(text)
+def _select_sentence(text: str, question: QuestionTerms) -> Span:
+    """Later sentences mostly refine the first one, so they need the better match."""
+    spans = [match.span() for match in SENTENCE_PATTERN.finditer(text)] or [(0, 0)]
+    if len(spans) > 1 and len(text[slice(*spans[0])].split()) < MIN_SENTENCE_WORD_COUNT:
+        del spans[0]
+
+    def score_sentence(span: Span) -> float:
+        sentence = text[slice(*span)]
+        score = question.sum_weights(extract_terms(sentence)) + FIGURE_BONUS * question.has_figure(sentence)
+        return score - LATER_SENTENCE_PENALTY * (span != spans[0])
+
+    return max(spans, key=score_sentence)
 
 
-def _narrow_sentence(text: str, start: int, end: int, question: QuestionTerms) -> tuple[int, int]:
-    """Return the best run of whole phrases within `MAX_SPAN_WORD_COUNT`, or the best single phrase."""
-    phrases = [match.span() for match in PHRASE_PATTERN.finditer(text, start, end)]
-    runs = [
-        (first[0], last[1])
-        for position, first in enumerate(phrases)
-        for last in phrases[position:]
-        if first == last or len(text[first[0] : last[1]].split()) <= MAX_SPAN_WORD_COUNT
-    ]
-
-    def rank_run(run: tuple[int, int]) -> tuple[bool, float, int]:
-        run_text = text[slice(*run)]
-        return question.has_figure(run_text), _score_text(run_text, question), len(run_text)
-
-    return max(runs, key=rank_run)
+def _select_phrases(text: str, sentence: Span, question: QuestionTerms) -> Span:
+    """Return the best phrase with a figure, extended by whole phrases: first those after it."""
+    phrases = [match.span() for match in PHRASE_PATTERN.finditer(text, *sentence)]
+    start, end = max(
+        phrases,
+        key=lambda span: (
+            question.has_figure(text[slice(*span)]),
+            question.sum_weights(extract_terms(text[slice(*span)])),
+        ),
+    )
+    for _, later_end in phrases:
+        if later_end > end and len(text[start:later_end].split()) <= MAX_FIGURE_SPAN_WORD_COUNT:
+            end = later_end
+    earlier_starts = (phrase_start for phrase_start, _ in phrases if phrase_start < start)
+    fitting = (
+        offset for offset in earlier_starts if len(text[offset:end].split()) <= MAX_FIGURE_SPAN_WORD_COUNT
+    )
+    return next(fitting, start), end
 
 
 def _read_clock_time(question_text: str) -> int | None:
-    """Return the only time of day in the question, in minutes after midnight."""
+    """Return the question's only time of day ("07:30", "0730", "7 pm"), in minutes after midnight."""
     times = CLOCK_TIME_PATTERN.findall(question_text.lower())
     if len(times) != 1:
         return None
-    hour, minute, compact_minute, half_day = times[0]
-    hours = int(hour) % 12 + 12 * (half_day == "pm") if half_day else int(hour)
+    hour, minute, half_day, compact_hour, compact_minute = times[0]
+    hours = int(hour) % 12 + 12 * (half_day == "pm") if half_day else int(hour or compact_hour)
     return 60 * hours + int(minute or compact_minute or 0)
 
 

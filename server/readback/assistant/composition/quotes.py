@@ -1,94 +1,97 @@
 """Turns the selected sections into excerpts that share one word budget."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 
 from readback.assistant.composition.candidates import Candidate
 from readback.assistant.composition.excerpt import Excerpt
-from readback.assistant.composition.matching import Match, QuestionTerms, match_passage
+from readback.assistant.composition.lists import MAX_ANSWER_LIST_WORD_COUNT, complete_clause
+from readback.assistant.composition.matching import Match, match_candidate
 from readback.assistant.composition.outline import Node, count_words
+from readback.assistant.composition.qualifiers import Qualifiers, find_qualifiers
+from readback.assistant.composition.question_terms import QuestionTerms
 from readback.assistant.composition.selection import Selection
+from readback.assistant.composition.tables import find_annotated_table, find_referred_tables, list_table_parts
+from readback.assistant.composition.visibility import MIN_RIVAL_PROBABILITY, show_answer
 from readback.retrieval.contracts import Retrieval
 
-MAX_FIRST_SHOWN_WORD_COUNT = 130
-MAX_LATER_SHOWN_WORD_COUNT = 70
+MAX_FIRST_SHOWN_WORD_COUNT = 150
+MAX_LATER_SHOWN_WORD_COUNT = 80
 MAX_ANSWER_WORD_COUNT = 430
 """Optional context is added up to this length. What a clause needs may exceed it."""
-MIN_SHOWN_PASSAGE_SHARE = 0.4
-"""Of the share of the section's best passage."""
+MAX_QUALIFIER_WORD_COUNT = 120
+MIN_CONTEXT_PROBABILITY = 0.03
 
 
 @dataclass(frozen=True)
 class Quote:
-    candidate: Candidate
-    is_parallel: bool
+    selection: Selection
     match: Match
+    qualifiers: Qualifiers
     excerpt: Excerpt
+
+    @property
+    def candidate(self) -> Candidate:
+        return self.selection.candidate
 
 
 def build_quotes(
     selections: Sequence[Selection], retrieval: Retrieval, question: QuestionTerms
 ) -> list[Quote]:
-    quotes: list[Quote] = []
-    for selection in selections:
-        candidate = selection.candidate
-        match = _match_named_clause(candidate, retrieval) or match_passage(candidate.best_nodes, question)
-        max_shown_word_count = MAX_LATER_SHOWN_WORD_COUNT if quotes else MAX_FIRST_SHOWN_WORD_COUNT
-        excerpt = Excerpt(candidate.outline, candidate.section.ref, max_shown_word_count)
-        excerpt.add_answer(match.clause, match.answer_nodes)
-        quotes.append(Quote(candidate, selection.is_parallel, match, excerpt))
-    if not retrieval.named_paragraph:
-        _add_other_passages(quotes)
-        _add_neighbours(quotes)
+    quotes = [
+        _start_quote(
+            selection, match_candidate(selection.candidate, retrieval, question), is_first=not position
+        )
+        for position, selection in enumerate(selections)
+    ]
+    _add_likely_nodes(quotes)
+    for quote in quotes:
+        for node in quote.qualifiers.mentions:
+            _add_if_room(quotes, quote, complete_clause(quote.candidate.outline, node))
+    if not retrieval.named_paragraph and not quotes[0].match.clause.is_definition:
+        # The other paragraphs of a short rule often hold conditions that no reference points to.
+        _add_if_room(quotes, quotes[0], quotes[0].candidate.outline.nodes)
+    for quote in quotes:
+        show_answer(quote.excerpt, quote.match, quote.qualifiers)
+        quote.excerpt.close_open_end()
     return quotes
 
 
-def _match_named_clause(candidate: Candidate, retrieval: Retrieval) -> Match | None:
-    """Return the named paragraph or its nearest enclosing one, or the start of a rule that is only named."""
-    if candidate.section.ref == retrieval.named_reference:
-        for length in range(len(retrieval.named_paragraph), 0, -1):
-            if paragraph := candidate.outline.find_paragraph(retrieval.named_paragraph[:length]):
-                return Match(paragraph)
-    if retrieval.named_reference and not retrieval.term_weights:
-        nodes = candidate.outline.nodes
-        return Match(next((node for node in nodes if node.block.kind != "heading"), nodes[0]))
-    return None
+def _start_quote(selection: Selection, match: Match, *, is_first: bool) -> Quote:
+    """Select what the clause needs in order to be read correctly, whatever its length."""
+    outline = selection.candidate.outline
+    qualifiers = find_qualifiers(outline, match.clause, selection.candidate.section.ref)
+    excerpt = Excerpt(outline, MAX_FIRST_SHOWN_WORD_COUNT if is_first else MAX_LATER_SHOWN_WORD_COUNT)
+    excerpt.add_nodes(complete_clause(outline, match.clause, MAX_ANSWER_LIST_WORD_COUNT))
+    for node in (
+        *qualifiers.exceptions,
+        *qualifiers.variations,
+        *qualifiers.premises,
+        *qualifiers.antecedents,
+    ):
+        excerpt.add_nodes(complete_clause(outline, node, MAX_QUALIFIER_WORD_COUNT))
+    tables = [table for node in match.clause.list_subtree() for table in find_referred_tables(outline, node)]
+    for table in (*tables, find_annotated_table(outline, match.clause)):
+        if table:
+            excerpt.add_nodes(list_table_parts(outline, table))
+    return Quote(selection, match, qualifiers, excerpt)
 
 
-def _add_other_passages(quotes: Sequence[Quote]) -> None:
-    """Merge the other retrieved passages of each quoted section into its quote, best first."""
-    pairs = [(quote, passage) for quote in quotes for passage in quote.candidate.passages]
-    for quote, passage in sorted(pairs, key=lambda pair: -pair[1].share):
-        is_close = passage.share >= MIN_SHOWN_PASSAGE_SHARE * quote.candidate.best_passage.share
-        if is_close or not quote.match.clause.is_definition:
-            _add_if_room(quotes, quote, quote.candidate.list_nodes(passage), is_shown_if_short=is_close)
+def _add_likely_nodes(quotes: Sequence[Quote]) -> None:
+    """Merge the other retrieved paragraphs of each quoted section into its quote, likeliest first."""
+    entries = [
+        (probability * quote.candidate.share, quote, node)
+        for quote in quotes
+        for node, probability in quote.match.probabilities.items()
+        if probability >= (MIN_RIVAL_PROBABILITY if node.is_definition else MIN_CONTEXT_PROBABILITY)
+    ]
+    for _, quote, node in sorted(entries, key=lambda entry: -entry[0]):
+        if node not in quote.excerpt.nodes:
+            _add_if_room(quotes, quote, complete_clause(quote.candidate.outline, node))
 
 
-def _add_neighbours(quotes: Sequence[Quote]) -> None:
-    """Add the paragraphs around each clause, nearest first, since a rule's conditions often stand there."""
-    for quote in quotes:
-        clause = quote.match.clause
-        if clause.is_definition:
-            continue
-        for node in sorted(
-            quote.candidate.outline.nodes, key=lambda node: abs(node.position - clause.position)
-        ):
-            if node in quote.excerpt.nodes or node.block.kind == "heading":
-                continue
-            if not _add_if_room(quotes, quote, [node]):
-                break
-
-
-def _add_if_room(
-    quotes: Sequence[Quote], quote: Quote, nodes: Sequence[Node], *, is_shown_if_short: bool = False
-) -> bool:
-    context: set[Node] = set()
-    for node in nodes:
-        if node not in context and node.block.kind != "heading":
-            context |= quote.excerpt.list_context(node)
-    word_count = sum(count_words(other.excerpt.nodes) for other in quotes)
-    new_word_count = count_words(context - quote.excerpt.nodes)
-    has_room = not new_word_count or word_count + new_word_count <= MAX_ANSWER_WORD_COUNT
-    if has_room:
-        quote.excerpt.add_context(context, is_shown_if_short=is_shown_if_short)
-    return has_room
+def _add_if_room(quotes: Sequence[Quote], quote: Quote, nodes: Iterable[Node]) -> None:
+    new_nodes = set(nodes) - quote.excerpt.nodes
+    word_count = count_words(new_nodes) + sum(count_words(other.excerpt.nodes) for other in quotes)
+    if word_count <= MAX_ANSWER_WORD_COUNT:
+        quote.excerpt.add_nodes(new_nodes)

@@ -2,25 +2,32 @@
 
 import re
 import tomllib
+from collections.abc import Sequence
 from pathlib import Path
 
 from readback.library.models import Section
 
-ANY_AIRCRAFT = "aeroplanes and helicopters"
+DEFAULT_AIRCRAFT = "aeroplanes and helicopters"
 AIRCRAFT_PATTERNS = {
-    "aeroplanes": re.compile(r"\.(?:IDE|POL|FC)\.A\.|[–—-] aeroplanes\s*$", re.IGNORECASE),
-    "helicopters": re.compile(r"\.(?:IDE|POL|FC)\.H\.|\.HESLO\.|[–—-] helicopters\s*$", re.IGNORECASE),
+    "aeroplanes": re.compile(r"\.(?:IDE|POL|FC)\.A\.|[–—-] aeroplanes$", re.IGNORECASE | re.MULTILINE),
+    "helicopters": re.compile(
+        r"\.(?:IDE|POL|FC)\.H\.|\.HESLO\.|[–—-] helicopters$", re.IGNORECASE | re.MULTILINE
+    ),
 }
-SCOPE_TEXTS = {
-    re.compile(entry["pattern"]): entry["text"]
+SCOPE_ENTRIES: dict[re.Pattern[str], dict[str, str]] = {
+    re.compile(entry["pattern"]): entry
     for entry in tomllib.loads(Path(__file__).with_suffix(".toml").read_text(encoding="utf-8"))["scopes"]
 }
 
 
-def describe_scope(section: Section) -> str | None:
+def describe_scope(section: Section, subheadings: Sequence[str]) -> str | None:
+    """Return whom the text below `subheadings` binds, or None when the data file has no entry."""
     rule_ref = section.rule_refs[0] if section.rule_refs else section.ref
     location = " | ".join([section.revision.document.code, rule_ref, *section.path, ""])
-    text: str | None = next((text for pattern, text in SCOPE_TEXTS.items() if pattern.search(location)), None)
-    heading = f"{rule_ref} {section.title}"
-    named_aircraft = (name for name, pattern in AIRCRAFT_PATTERNS.items() if pattern.search(heading))
-    return text and text.format(aircraft=next(named_aircraft, ANY_AIRCRAFT))
+    entry = next((entry for pattern, entry in SCOPE_ENTRIES.items() if pattern.search(location)), None)
+    if entry is None:
+        return None
+    headings = "\n".join([rule_ref, section.title, *subheadings])
+    named_aircraft = [name for name, pattern in AIRCRAFT_PATTERNS.items() if pattern.search(headings)]
+    aircraft = named_aircraft[0] if len(named_aircraft) == 1 else entry.get("aircraft", DEFAULT_AIRCRAFT)
+    return entry["text"].format(aircraft=aircraft)

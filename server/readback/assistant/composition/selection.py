@@ -4,7 +4,7 @@ from collections.abc import Sequence, Set
 from dataclasses import dataclass
 
 from readback.assistant.composition.candidates import Candidate
-from readback.assistant.composition.matching import QuestionTerms
+from readback.assistant.composition.question_terms import QuestionTerms
 from readback.retrieval.contracts import Retrieval
 from readback.retrieval.text import extract_terms
 
@@ -23,6 +23,8 @@ MIN_REPRINT_SIMILARITY = 0.8
 class Selection:
     candidate: Candidate
     is_parallel: bool = False
+    is_answer: bool = True
+    """False for a section that only may be relevant, which gets no highlight."""
 
 
 def select_quotes(
@@ -46,7 +48,10 @@ def select_quotes(
         else:
             min_share = MIN_COMPETING_SHARE
         if candidate.share >= min_share * first.share and not _is_reprint(candidate, selections, is_parallel):
-            selections.append(Selection(candidate, is_parallel))
+            is_answer = (
+                min_share == MIN_SUPPORTING_SHARE or candidate.share >= MIN_DECISIVE_SHARE * first.share
+            )
+            selections.append(Selection(candidate, is_parallel, is_answer))
         if len(selections) == MAX_QUOTE_COUNT:
             break
     return selections

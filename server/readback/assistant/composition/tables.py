@@ -7,7 +7,7 @@ from readback.assistant.composition.outline import Node, Outline
 from readback.library.blocks import Block
 
 OMISSION_MARK = "[…]"
-TABLE_NAME_PATTERN = re.compile(r"\b[Tt]able [A-Z]?\d+(?:[-.]\w+)*[A-Za-z]?")
+TABLE_NAME_PATTERN = re.compile(r"[Tt]able (?:[A-Z]?\d+(?:[-.]\w+)*[A-Za-z]?|[A-Z]\b)")
 NEXT_TABLE_PATTERN = re.compile(r"following table|tables? below|below table", re.IGNORECASE)
 FOOTNOTE_PATTERN = re.compile(r"\(?[*†¹²³⁴⁵⁶⁷⁸⁹⁽]|(?:Notes?|NOTES?|NB|Key|Legend)\b")
 MAX_CAPTION_NODE_COUNT = 3
@@ -15,10 +15,10 @@ MAX_CAPTION_NODE_COUNT = 3
 
 def list_table_parts(outline: Outline, table: Node) -> list[Node]:
     """Return `table` between its caption and its footnotes."""
-    return [*list_caption(outline, table), table, *_list_footnotes(outline, table)]
+    return [*_list_caption(outline, table), table, *_list_footnotes(outline, table)]
 
 
-def list_caption(outline: Outline, table: Node) -> list[Node]:
+def _list_caption(outline: Outline, table: Node) -> list[Node]:
     preceding = outline.nodes[max(table.position - MAX_CAPTION_NODE_COUNT, 0) : table.position]
     unnumbered = list(takewhile(lambda node: not node.block.marker and not node.block.rows, preceding[::-1]))
     while unnumbered and not (unnumbered[-1].is_caption or unnumbered[-1].block.text[-1:].isalnum()):
@@ -26,11 +26,15 @@ def list_caption(outline: Outline, table: Node) -> list[Node]:
     return unnumbered[::-1]
 
 
+def mentions_table(node: Node) -> bool:
+    return bool(TABLE_NAME_PATTERN.search(node.block.text) or NEXT_TABLE_PATTERN.search(node.block.text))
+
+
 def find_referred_tables(outline: Outline, node: Node) -> list[Node]:
     """Return the tables of the section that `node` names, or introduces as "the following table"."""
     names = {name.lower() for name in TABLE_NAME_PATTERN.findall(node.block.text)}
-    is_introduction = node.is_caption or NEXT_TABLE_PATTERN.search(node.block.text)
-    if not names and not is_introduction:
+    is_introduction = NEXT_TABLE_PATTERN.search(node.block.text)
+    if node.is_caption or not (names or is_introduction):
         return []
     tables = [other for other in outline.nodes if other.block.rows]
     named_tables = [table for table in tables if _read_table_name(outline, table) in names]
@@ -64,5 +68,6 @@ def _list_footnotes(outline: Outline, table: Node) -> list[Node]:
 
 def _read_table_name(outline: Outline, table: Node) -> str | None:
     """The name stands in the caption or in the first cell."""
-    texts = [*(node.block.text for node in list_caption(outline, table)), table.block.format_plain_text()]
+    first_row = (table.block.rows or [[]])[0]
+    texts = [*(node.block.text for node in _list_caption(outline, table)), *first_row[:1]]
     return next((match[0].lower() for text in texts if (match := TABLE_NAME_PATTERN.match(text))), None)

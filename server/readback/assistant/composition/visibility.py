@@ -1,0 +1,71 @@
+"""Decides which blocks of a quote are shown at once. The others are collapsed."""
+
+from readback.assistant.composition.excerpt import Excerpt
+from readback.assistant.composition.lists import list_enclosing_items, list_other_items
+from readback.assistant.composition.matching import Match
+from readback.assistant.composition.outline import Node
+from readback.assistant.composition.qualifiers import Qualifiers
+from readback.assistant.composition.tables import find_referred_tables, list_table_parts
+
+MIN_RIVAL_PROBABILITY = 0.12
+MIN_EARLIER_RIVAL_PROBABILITY = 0.25
+"""A paragraph above the clause delays the answer, so it must be likelier to be shown."""
+MAX_SHOWN_EXCEPTION_COUNT = 2
+MAX_SHOWN_TABLE_WORD_COUNT = 400
+
+
+def show_answer(excerpt: Excerpt, match: Match, qualifiers: Qualifiers) -> None:
+    """Show the clause, then what matters next for as long as there is room, then exceptions and tables."""
+    clause = match.clause
+    excerpt.show_nodes([clause, *match.answer_nodes, *qualifiers.antecedents])
+    _show_likely_nodes(excerpt, match)
+    _show_items(excerpt, clause)
+    for item in list_enclosing_items(clause):
+        if not all(excerpt.show_if_room(other.list_subtree()) for other in list_other_items(item)):
+            break
+    for exception in qualifiers.exceptions[:MAX_SHOWN_EXCEPTION_COUNT]:
+        excerpt.show_nodes([exception])
+        _show_items(excerpt, exception)
+    for variation in qualifiers.variations:
+        excerpt.show_if_room(variation.list_subtree())
+    _show_tables(excerpt, clause)
+
+
+def _show_likely_nodes(excerpt: Excerpt, match: Match) -> None:
+    excerpt.show_if_room(match.clause.list_subtree())
+    for node, probability in match.probabilities.items():
+        is_earlier = node.position < match.clause.position and node.parent is not match.clause.parent
+        if probability >= (MIN_EARLIER_RIVAL_PROBABILITY if is_earlier else MIN_RIVAL_PROBABILITY):
+            excerpt.show_if_room(node.list_subtree())
+
+
+def _show_items(excerpt: Excerpt, parent: Node) -> None:
+    """Show whole items from the first one on, and at least the opening of the list."""
+    for item in parent.children:
+        if not excerpt.show_if_room(item.list_subtree()):
+            break
+    if excerpt.shown_nodes.isdisjoint(parent.children):
+        excerpt.show_opening(parent)
+        for item in parent.list_subtree():
+            if item.block.text.endswith(":") and item not in excerpt.shown_nodes:
+                break
+            if not excerpt.show_if_room([item]):
+                break
+
+
+def _show_tables(excerpt: Excerpt, clause: Node) -> None:
+    """Show the first table of the clause. A caption or a footnote is shown exactly when its table is."""
+    shown = [node for node in clause.list_subtree() if node in excerpt.shown_nodes]
+    tables = [
+        table
+        for node in shown
+        for table in (*find_referred_tables(excerpt.outline, node), *node.children)
+        if table.block.rows and table.word_count <= MAX_SHOWN_TABLE_WORD_COUNT
+    ]
+    excerpt.show_nodes(tables[:1])
+    for table in [node for node in excerpt.nodes if node.block.rows]:
+        parts = list_table_parts(excerpt.outline, table)
+        if table in excerpt.shown_nodes:
+            excerpt.show_nodes(parts)
+        else:
+            excerpt.shown_nodes -= {part for part in parts if part.is_caption}
