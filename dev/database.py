@@ -8,7 +8,7 @@ from sqlalchemy import make_url
 
 from dev.settings import DevSettings
 from readback.database import (
-    CONNECT_TIMEOUT_SECONDS,
+    CONNECTION_PARAMETERS,
     SessionFactory,
     create_database_engine,
     create_session_factory,
@@ -21,7 +21,7 @@ REAL_LIBRARY_SUFFIX = "_books"
 def create_missing_database(database_url: str) -> None:
     name = make_url(database_url).database or ""
     with psycopg.connect(
-        database_url, dbname="postgres", autocommit=True, connect_timeout=CONNECT_TIMEOUT_SECONDS
+        database_url, dbname="postgres", autocommit=True, **CONNECTION_PARAMETERS
     ) as connection:
         if connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [name]).fetchone() is None:
             connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(name)))

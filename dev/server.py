@@ -1,5 +1,8 @@
 """The dev server: the real routes with stand-ins, on PostgreSQL alone. Run `python -m dev.server`."""
 
+import signal
+from types import FrameType
+
 import uvicorn
 from fastapi import FastAPI
 from starlette.middleware import Middleware
@@ -12,14 +15,19 @@ from dev.library import has_editions, load_library
 from dev.settings import DevSettings
 from readback.app import Adapters, create_app
 from readback.assistant.composition import AnswerComposer, QuoteComposer
-from readback.database import (
-    SessionFactory,
-)
+from readback.database import SessionFactory
 from readback.retrieval.service import IndexProvider
 from readback.settings import ApiSettings
 
 # A phone on the same network must reach the server.
 ALL_INTERFACES = "0.0.0.0"
+
+
+class GracefulServer(uvicorn.Server):
+    """npm and concurrently each forward Ctrl-C, and uvicorn aborts its shutdown at the second one."""
+
+    def handle_exit(self, sig: int, frame: FrameType | None) -> None:
+        self.should_exit = True
 
 
 def create_dev_app(settings: ApiSettings, session_factory: SessionFactory) -> FastAPI:
@@ -38,7 +46,7 @@ def create_dev_app(settings: ApiSettings, session_factory: SessionFactory) -> Fa
 
 
 def run_server() -> None:
-    settings = DevSettings()
+    settings = DevSettings.load_or_exit()
     session_factory = prepare_database(settings.database_url)
     if settings.dev_library_dir is not None and has_editions(session_factory, is_sample=True):
         settings = derive_real_library_settings(settings)
@@ -46,9 +54,12 @@ def run_server() -> None:
     load_library(session_factory, settings)
     print(f"The dev server is at http://localhost:{settings.port}. Sign-in codes appear here.", flush=True)
     app = create_dev_app(settings, session_factory)
-    uvicorn.run(
+    config = uvicorn.Config(
         app, host=ALL_INTERFACES, port=settings.port, log_level="warning", timeout_graceful_shutdown=1
     )
+    # uvicorn restores this handler after it has stopped, so that no late interrupt prints a traceback.
+    signal.signal(signal.SIGINT, signal.SIG_IGN)
+    GracefulServer(config).run()
 
 
 if __name__ == "__main__":

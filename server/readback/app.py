@@ -11,6 +11,7 @@ from fastapi import Depends, FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from fastapi.middleware.gzip import GZipMiddleware
 from fastapi.routing import APIRoute
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.types import Lifespan
 
 from readback import health, live_socket
@@ -20,8 +21,10 @@ from readback.assistant.composition import AnswerComposer, QuoteComposer
 from readback.assistant.router import router as assistant_router
 from readback.assistant.stream import AnswerRunner
 from readback.database import create_database_engine, create_session_factory
-from readback.error_handlers import register_error_handlers
+from readback.error_handlers import ErrorBodyMiddleware, register_error_handlers
 from readback.errors import (
+    BodyTooLargeError,
+    InternalError,
     InvalidRequestError,
     LimitError,
     UnauthorizedError,
@@ -32,6 +35,7 @@ from readback.ingestion.router import router as ingestion_router
 from readback.jobs import JobQueue
 from readback.library.files import PDF_MEDIA_TYPE
 from readback.library.router import router as library_router
+from readback.live_listener import NoticeListener
 from readback.notes.router import router as notes_router
 from readback.portal import serve_portal
 from readback.rate_limits import RequestRateLimit, limit_ip_rate
@@ -76,9 +80,15 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         version=version("readback"),
         docs=None,
         lifespan=lifespan,
-        max_body_size=MAX_BODY_SIZE,
         generate_unique_id_function=get_operation_id,
-        responses=describe_errors(UnauthorizedError, InvalidRequestError, LimitError, UnavailableError),
+        responses=describe_errors(
+            UnauthorizedError,
+            BodyTooLargeError,
+            InvalidRequestError,
+            LimitError,
+            InternalError,
+            UnavailableError,
+        ),
         dependencies=[Depends(limit_ip_rate)],
     )
     register_error_handlers(app)
@@ -91,7 +101,7 @@ def create_app(settings: ApiSettings, adapters: Adapters) -> FastAPI:
     engine = create_database_engine(settings.database_url)
     session_factory = create_session_factory(engine)
     index_provider = IndexProvider(settings.storage_dir)
-    notice_listener = live_socket.NoticeListener(settings.database_url)
+    notice_listener = NoticeListener(settings.database_url)
 
     @contextlib.asynccontextmanager
     async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
@@ -115,18 +125,25 @@ def create_app(settings: ApiSettings, adapters: Adapters) -> FastAPI:
         adapters.create_composer(index_provider),
         timedelta(seconds=settings.answer_timeout_seconds),
     )
+    add_middlewares(app, settings)
+    if settings.portal_dir is not None:
+        serve_portal(app, settings.portal_dir)
+    return app
+
+
+def add_middlewares(app: FastAPI, settings: ApiSettings) -> None:
+    """Each wraps those before it, so every error gets its JSON body and then its CORS headers."""
     app.add_middleware(
         GZipMiddleware,
         minimum_size=MIN_COMPRESSED_SIZE,
         compresslevel=COMPRESSION_LEVEL,
         exclude_content_types=("text/event-stream", PDF_MEDIA_TYPE),
     )
+    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_SIZE)
+    app.add_middleware(ErrorBodyMiddleware)
     app.add_middleware(
         CORSMiddleware,
         allow_origins=settings.cors_origins,
         allow_methods=["GET", "POST", "PUT", "PATCH", "DELETE"],
         allow_headers=["Authorization", "Cache-Control", "Range", "X-Requested-With"],
     )
-    if settings.portal_dir is not None:
-        serve_portal(app, settings.portal_dir)
-    return app

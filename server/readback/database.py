@@ -9,12 +9,30 @@ import anyio.to_thread
 from alembic import command
 from alembic.config import Config
 from pydantic import BaseModel, TypeAdapter
-from sqlalchemy import DateTime, Dialect, Engine, MetaData, Text, TypeDecorator, create_engine, make_url
+from sqlalchemy import (
+    DateTime,
+    Dialect,
+    Engine,
+    MetaData,
+    Text,
+    TypeDecorator,
+    create_engine,
+    func,
+    make_url,
+    select,
+)
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import DeclarativeBase, Session, mapped_column, sessionmaker
 
 POOL_SIZE = 15
-CONNECT_TIMEOUT_SECONDS = 5
+CONNECTION_PARAMETERS: dict[str, Any] = {
+    "connect_timeout": 5,
+    # By default a connection whose host vanished, as in a failover, stays open for two hours.
+    "keepalives_idle": 30,
+    "keepalives_interval": 10,
+    "keepalives_count": 3,
+    "options": "-c timezone=UTC",
+}
 
 SessionFactory = sessionmaker[Session]
 ItemModel = TypeVar("ItemModel", bound=BaseModel)
@@ -63,15 +81,11 @@ class ModelList(TypeDecorator[list[ItemModel]], Generic[ItemModel]):
 
 def create_database_engine(database_url: str) -> Engine:
     """Create an engine for a plain `postgresql://` address."""
-    connect_arguments: dict[str, Any] = {
-        "connect_timeout": CONNECT_TIMEOUT_SECONDS,
-        "options": "-c timezone=UTC",
-    }
     return create_engine(
         make_url(database_url).set(drivername="postgresql+psycopg"),
         pool_size=POOL_SIZE,
         pool_pre_ping=True,
-        connect_args=connect_arguments,
+        connect_args=CONNECTION_PARAMETERS,
         # Statement parameters hold codes, questions and notes, which must not reach a log.
         hide_parameters=True,
     )
@@ -79,6 +93,11 @@ def create_database_engine(database_url: str) -> Engine:
 
 def create_session_factory(engine: Engine) -> SessionFactory:
     return sessionmaker(engine, expire_on_commit=False)
+
+
+def acquire_named_lock(session: Session, name: str) -> None:
+    """Wait for an advisory lock. It ends with the transaction, so a killed process holds none."""
+    session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(name, 0))))
 
 
 async def run_transaction(

@@ -43,6 +43,16 @@ class InvalidRequestError(ApiError):
     code = "invalid_request"
 
 
+class BodyTooLargeError(ApiError):
+    status_code = HTTPStatus.REQUEST_ENTITY_TOO_LARGE
+    code = "body_too_large"
+
+
+class InternalError(ApiError):
+    status_code = HTTPStatus.INTERNAL_SERVER_ERROR
+    code = "internal_error"
+
+
 class LimitError(ApiError):
     """A limit that lifts by itself. Takes `reset_at`."""
 

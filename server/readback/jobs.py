@@ -1,4 +1,4 @@
-"""The background jobs and the queue that starts them.
+"""The background jobs, their schedule and the queue that starts them.
 
 A job has no arguments: it processes whatever the database records as pending. A lost message
 therefore delays work until the job's next scheduled run, and a duplicate message finds no work.
@@ -9,6 +9,7 @@ from typing import Protocol
 
 import structlog
 from celery import Celery
+from celery.schedules import crontab
 from kombu.exceptions import OperationalError
 
 logger = structlog.get_logger()
@@ -22,6 +23,17 @@ class Job(StrEnum):
     SEND_NOTIFICATIONS = "send_notifications"
     CHECK_RECEIPTS = "check_receipts"
     PURGE_RECORDS = "purge_records"
+
+
+SCHEDULES = {
+    # The job runs hourly to retry failures; it contacts EASA only when `is_sync_due`.
+    Job.SYNC_LIBRARY: crontab(minute="17"),
+    Job.INGEST_UPLOADS: crontab(minute="*"),
+    Job.SEND_NOTIFICATIONS: crontab(minute="*"),
+    Job.CHECK_RECEIPTS: crontab(minute="*/5"),
+    Job.PURGE_RECORDS: crontab(minute="47"),
+}
+BEAT_SCHEDULE = {job.value: {"task": job.value, "schedule": SCHEDULES[job]} for job in Job}
 
 
 class JobQueue(Protocol):

@@ -7,6 +7,7 @@ from sqlalchemy.orm import Session
 
 NOTES_CHANNEL = "notes"
 LIBRARY_CHANNEL = "library"
+SESSIONS_CHANNEL = "sessions"
 
 
 def notify_notes_changed(session: Session, user_id: uuid.UUID) -> None:
@@ -15,3 +16,7 @@ def notify_notes_changed(session: Session, user_id: uuid.UUID) -> None:
 
 def notify_library_changed(session: Session) -> None:
     session.execute(select(func.pg_notify(LIBRARY_CHANNEL, "")))
+
+
+def notify_session_ended(session: Session, user_id: uuid.UUID) -> None:
+    session.execute(select(func.pg_notify(SESSIONS_CHANNEL, str(user_id))))

@@ -5,30 +5,39 @@ import sys
 import time
 import traceback
 import uuid
-from http import HTTPStatus
 
 import structlog
 from starlette.datastructures import Headers, MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 from structlog.typing import EventDict, WrappedLogger
 
-from readback.error_handlers import render_error_body
-from readback.errors import ErrorBody
-
 REQUEST_ID_HEADER = "X-Request-Id"
 REQUEST_ID_PATTERN = re.compile(r"[A-Za-z0-9-]{8,64}")
-INTERNAL_ERROR_BODY = ErrorBody(code="internal_error", message="The request failed. The server logged why.")
 
 logger = structlog.get_logger()
 
 
+def list_causes(error: BaseException) -> list[BaseException]:
+    if isinstance(error, BaseExceptionGroup):
+        return list(error.exceptions)
+    cause = error.__cause__ if error.__suppress_context__ else error.__context__
+    return [] if cause is None else [cause]
+
+
+def describe_error(error: BaseException) -> EventDict:
+    frames = traceback.extract_tb(error.__traceback__)
+    return {
+        "error_type": type(error).__name__,
+        "stack": [f"{frame.filename}:{frame.lineno} {frame.name}" for frame in frames],
+        "causes": [describe_error(cause) for cause in list_causes(error)],
+    }
+
+
 def describe_exception(wrapped_logger: WrappedLogger, method_name: str, event: EventDict) -> EventDict:
-    """Log an exception's type and stack but not its message, which can quote a user's input."""
+    """Log an exception's type, stack and causes but no message, which can quote a user's input."""
     error = sys.exception()
     if event.pop("exc_info", False) and error is not None:
-        frames = traceback.extract_tb(error.__traceback__)
-        event["error_type"] = type(error).__name__
-        event["stack"] = [f"{frame.filename}:{frame.lineno} {frame.name}" for frame in frames]
+        event.update(describe_error(error))
     return event
 
 
@@ -68,14 +77,7 @@ class RequestLogMiddleware:
             await send(message)
 
         with structlog.contextvars.bound_contextvars(request_id=request_id):
-            try:
-                await self.app(scope, receive, send_with_request_id)
-            except Exception:
-                # Not raised again, since uvicorn would log the exception's message.
-                logger.exception("request_failed")
-                if status_code is None:
-                    response = render_error_body(HTTPStatus.INTERNAL_SERVER_ERROR, INTERNAL_ERROR_BODY)
-                    await response(scope, receive, send_with_request_id)
+            await self.app(scope, receive, send_with_request_id)
             duration_ms = round((time.perf_counter() - start_time) * 1000, 1)
             logger.info(
                 "request",

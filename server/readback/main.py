@@ -1,10 +1,7 @@
 """The production API: `python -m readback.main`."""
 
-import sys
-
 import uvicorn
 from fastapi import FastAPI
-from pydantic import ValidationError
 
 from readback.accounts.mailer import SmtpMailer, SmtpSettings
 from readback.app import Adapters, create_app
@@ -32,10 +29,7 @@ def create_production_app() -> FastAPI:
 
 
 def run_api() -> None:
-    try:
-        settings = ProductionSettings()
-    except ValidationError as error:
-        sys.exit("\n".join(f"{str(cause['loc'][0]).upper()}: {cause['msg']}" for cause in error.errors()))
+    settings = ProductionSettings.load_or_exit()
     uvicorn.run(
         "readback.main:create_production_app",
         factory=True,

@@ -2,26 +2,16 @@
 
 import structlog
 from celery import Celery
-from celery.schedules import crontab
 
 from readback.database import create_database_engine, create_session_factory
 from readback.ingestion.easa_client import EasaClient, EasaSettings
-from readback.jobs import CeleryJobQueue, Job
+from readback.jobs import BEAT_SCHEDULE, CeleryJobQueue, Job
 from readback.logs import configure_logging
 from readback.settings import Settings
 from readback.tasks import JobContext, run_job
 from readback.updates.push import ExpoPushSender, ExpoSettings
 
 logger = structlog.get_logger()
-
-SCHEDULES = {
-    # The job runs hourly to retry failures; it contacts EASA only when `is_sync_due`.
-    Job.SYNC_LIBRARY: crontab(minute="17"),
-    Job.INGEST_UPLOADS: crontab(minute="*"),
-    Job.SEND_NOTIFICATIONS: crontab(minute="*"),
-    Job.CHECK_RECEIPTS: crontab(minute="*/5"),
-    Job.PURGE_RECORDS: crontab(minute="47"),
-}
 
 
 def create_worker(settings: Settings, easa_settings: EasaSettings, expo_settings: ExpoSettings) -> Celery:
@@ -42,7 +32,7 @@ def create_worker(settings: Settings, easa_settings: EasaSettings, expo_settings
         worker_redirect_stdouts=False,
         task_ignore_result=True,
         timezone="UTC",
-        beat_schedule={job.value: {"task": job.value, "schedule": SCHEDULES[job]} for job in Job},
+        beat_schedule=BEAT_SCHEDULE,
     )
     for job in Job:
         _register_task(celery, job, context)
@@ -61,4 +51,4 @@ def _register_task(celery: Celery, job: Job, context: JobContext) -> None:
 
 
 configure_logging()
-app = create_worker(Settings(), EasaSettings(), ExpoSettings())
+app = create_worker(Settings.load_or_exit(), EasaSettings(), ExpoSettings())

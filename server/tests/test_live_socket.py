@@ -32,6 +32,14 @@ def test_note_change_of_another_user_is_not_announced(socket, session):
     assert socket.receive_json() == {"topic": "library"}
 
 
+def test_socket_stays_open_when_another_device_signs_out(socket, client, create_client, session):
+    create_client(client.user).post("/auth/sign-out").raise_for_status()
+    notify_library_changed(session)
+    session.commit()
+
+    assert socket.receive_json() == {"topic": "library"}
+
+
 @pytest.mark.usefixtures("socket")
 def test_open_socket_holds_no_pooled_connection(app):
     assert app.state.session_factory.kw["bind"].pool.checkedout() == 0

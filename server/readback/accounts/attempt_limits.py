@@ -4,11 +4,11 @@ import hashlib
 from dataclasses import dataclass
 from datetime import timedelta
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
 from readback.accounts.models import SignInAttempt
-from readback.database import get_current_time
+from readback.database import acquire_named_lock, get_current_time
 from readback.errors import LimitError
 
 LONGEST_WINDOW = timedelta(hours=24)
@@ -46,7 +46,7 @@ class AttemptCounter:
 def check_attempt_limits(session: Session, counters: list[AttemptCounter]) -> None:
     """Raise when a counter is full. Locks each counter until commit, so parallel attempts queue."""
     for counter in counters:
-        session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(counter.key, 0))))
+        acquire_named_lock(session, counter.key)
         attempt_times = session.scalars(
             select(SignInAttempt.created_at)
             .where(SignInAttempt.counter_key == counter.key)

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 
 from passlib.context import CryptContext
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from readback.accounts import attempt_limits
@@ -47,8 +48,12 @@ def issue_code(session: Session, client: SignInClient) -> IssuedCode:
     counters = client.list_counters(attempt_limits.SENT_CODES_PER_ADDRESS, attempt_limits.SENT_CODES_PER_IP)
     attempt_limits.check_attempt_limits(session, counters)
     code = f"{secrets.randbelow(10**CODE_LENGTH):0{CODE_LENGTH}d}"
-    expires_at = get_current_time() + CODE_LIFETIME
-    session.merge(SignInCode(email=client.email, code_hash=code_hasher.hash(code), expires_at=expires_at))
+    values = {"code_hash": code_hasher.hash(code), "expires_at": get_current_time() + CODE_LIFETIME}
+    session.execute(
+        insert(SignInCode)
+        .values(email=client.email, **values)
+        .on_conflict_do_update(index_elements=["email"], set_=values)
+    )
     return IssuedCode(code, attempt_limits.record_attempt(session, counters))
 
 
@@ -62,7 +67,7 @@ def consume_code(session: Session, client: SignInClient, code: str) -> bool:
     """Delete the code and return True when it is valid; otherwise count a wrong attempt."""
     counters = client.list_counters(attempt_limits.WRONG_CODES_PER_ADDRESS, attempt_limits.WRONG_CODES_PER_IP)
     attempt_limits.check_attempt_limits(session, counters)
-    stored = session.get(SignInCode, client.email)
+    stored = session.get(SignInCode, client.email, with_for_update=True)
     if stored and stored.expires_at > get_current_time() and code_hasher.verify(code, stored.code_hash):
         session.delete(stored)
         return True

@@ -9,10 +9,11 @@ import structlog
 from pydantic import SecretStr
 
 from readback.accounts.codes import CODE_LIFETIME
-from readback.errors import UnavailableError
+from readback.errors import InvalidRequestError, UnavailableError
 from readback.settings import EnvironmentSettings
 
 SMTP_TIMEOUT_SECONDS = 10
+MIN_PERMANENT_FAILURE_CODE = 500
 
 logger = structlog.get_logger()
 
@@ -23,7 +24,7 @@ class MailUnavailableError(UnavailableError):
 
 class Mailer(Protocol):
     async def send_code(self, email: str, code: str) -> None:
-        """Raise `MailUnavailableError` when the message was not accepted."""
+        """Raise `MailUnavailableError` for an outage, and `InvalidRequestError` for a refused address."""
 
 
 class SmtpSettings(EnvironmentSettings):
@@ -50,6 +51,12 @@ def build_code_message(sender: str, email: str, code: str) -> EmailMessage:
     return message
 
 
+def is_recipient_refused(error: Exception) -> bool:
+    return isinstance(error, aiosmtplib.SMTPRecipientsRefused) and any(
+        refusal.code >= MIN_PERMANENT_FAILURE_CODE for refusal in error.recipients
+    )
+
+
 class SmtpMailer:
     def __init__(self, settings: SmtpSettings) -> None:
         self.settings = settings
@@ -69,4 +76,6 @@ class SmtpMailer:
             )
         except (aiosmtplib.SMTPException, OSError) as error:
             logger.error("mail_not_sent", error_type=type(error).__name__)
+            if is_recipient_refused(error):
+                raise InvalidRequestError("The mail server refused the address in email.") from error
             raise MailUnavailableError("The mail server did not accept the message.") from error

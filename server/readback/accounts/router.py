@@ -61,7 +61,7 @@ def verify_code(
 
 @router.post("/auth/sign-out", status_code=HTTPStatus.NO_CONTENT)
 def sign_out(user_session: UserSessionDep, session: SessionDep) -> None:
-    session.delete(user_session)
+    sessions.end_session(session, user_session)
 
 
 @router.get("/me")

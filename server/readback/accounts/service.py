@@ -9,6 +9,7 @@ from readback.accounts.attempt_limits import purge_old_attempts
 from readback.accounts.models import SignInCode, User, UserSession
 from readback.database import get_current_time
 from readback.errors import UnauthorizedError
+from readback.live import notify_session_ended
 
 
 def get_or_create_user(session: Session, email: str) -> User:
@@ -30,6 +31,7 @@ def delete_user(session: Session, user: User) -> None:
     """Delete the account. Foreign keys cascade to its sessions and all its data."""
     session.execute(delete(SignInCode).where(SignInCode.email == user.email))
     session.execute(delete(User).where(User.id == user.id))
+    notify_session_ended(session, user.id)
 
 
 def purge_expired_credentials(session: Session) -> None:

@@ -5,15 +5,18 @@ from datetime import timedelta
 
 import jwt
 from pydantic import SecretStr
-from sqlalchemy import update
+from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
 from readback.accounts.models import User, UserSession
-from readback.database import get_current_time
+from readback.accounts.service import lock_user
+from readback.database import acquire_named_lock, get_current_time
 from readback.errors import UnauthorizedError
+from readback.live import notify_session_ended
 
 SESSION_LIFETIME = timedelta(days=180)
 TOKEN_ALGORITHM = "HS256"
+SESSION_ENDED_MESSAGE = "The session has ended."
 
 
 def load_signing_key(secret: SecretStr) -> jwt.Key:
@@ -35,12 +38,25 @@ def authenticate_token(session: Session, token: str, secret: SecretStr) -> UserS
         raise UnauthorizedError("The token is invalid or expired.") from error
     user_session = session.get(UserSession, uuid.UUID(claims["sid"]))
     if user_session is None:
-        raise UnauthorizedError("The session has ended.")
+        raise UnauthorizedError(SESSION_ENDED_MESSAGE)
     return user_session
+
+
+def lock_session(session: Session, user_session: UserSession) -> None:
+    """Take the user's lock. Raises when the session ended while this waited for it."""
+    lock_user(session, user_session.user_id)
+    if session.scalar(select(UserSession.id).where(UserSession.id == user_session.id)) is None:
+        raise UnauthorizedError(SESSION_ENDED_MESSAGE)
+
+
+def end_session(session: Session, user_session: UserSession) -> None:
+    session.delete(user_session)
+    notify_session_ended(session, user_session.user_id)
 
 
 def register_push_token(session: Session, user_session: UserSession, push_token: str) -> None:
     """Move `push_token` to this session: a device notifies only the account that signed in last."""
+    acquire_named_lock(session, push_token)
     other_holders = update(UserSession).where(
         UserSession.push_token == push_token, UserSession.id != user_session.id
     )

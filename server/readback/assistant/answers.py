@@ -7,7 +7,6 @@ from datetime import timedelta
 from sqlalchemy import ColumnElement, select, update
 from sqlalchemy.orm import Session
 
-from readback.accounts.service import lock_user
 from readback.assistant import conversations, quota
 from readback.assistant.citations import LOAD_CITATIONS, QUOTE_SEPARATOR, format_quote, present_message
 from readback.assistant.composition import AnswerComposer
@@ -28,8 +27,7 @@ class AcceptedQuestion:
 def accept_question(
     session: Session, user_id: uuid.UUID, conversation_id: uuid.UUID, request: QuestionRequest
 ) -> AcceptedQuestion:
-    """Charge the quota, and store the question with a pending answer."""
-    lock_user(session, user_id)
+    """Charge the quota, and store the question with a pending answer. Needs the user's lock."""
     conversation = conversations.get_conversation(session, user_id, conversation_id)
     messages = session.scalars(conversations.select_messages(conversation)).all()
     for message in messages:
@@ -55,6 +53,10 @@ def complete_answer(
 ) -> MessageOut:
     """Compose the answer and store it, unless it has failed meanwhile."""
     composed = composer(session, question)
+    # A deletion locks the conversation before its messages; the other order could deadlock with it.
+    session.execute(
+        select(Conversation.id).join(Message).where(Message.id == answer_id).with_for_update(of=Conversation)
+    )
     answer = get_answer(session, answer_id, is_locked=True)
     if answer.status == "pending":
         answer.status = "done" if composed.citations else "no_source"

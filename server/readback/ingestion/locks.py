@@ -7,11 +7,11 @@ from typing import Literal
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
-from readback.database import SessionFactory
+from readback.database import SessionFactory, acquire_named_lock
 
 
 def acquire_publishing_lock(session: Session) -> None:
-    session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended("publishing", 0))))
+    acquire_named_lock(session, "publishing")
 
 
 @contextmanager

@@ -10,7 +10,7 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import Session, joinedload
 
 from readback.ingestion.parsing import BookError, ParsedBook, ParsedPart
-from readback.ingestion.revision_files import write_revision_files
+from readback.ingestion.revision_files import validate_storage_directory, write_revision_files
 from readback.library.models import Category, Document, Edition, Revision, Section
 from readback.library.service import list_sections
 from readback.live import notify_library_changed
@@ -26,6 +26,7 @@ def publish_book(
 ) -> None:
     """Requires the publishing lock. Raises BookError when the library cannot accept the book."""
     _validate_book(session, book)
+    validate_storage_directory(session, storage_directory)
     revision_ids = [uuid.uuid4() for _ in book.parts]
     file_sizes = write_revision_files(book_path, book.parts, revision_ids, storage_directory)
     session.add(edition)

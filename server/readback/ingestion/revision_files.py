@@ -20,6 +20,19 @@ from readback.library.models import Edition, Revision
 MARKER_DIRECTORY_NAME = "uncommitted"
 
 
+def validate_storage_directory(session: Session, storage_directory: Path) -> None:
+    """Refuse a directory that the API does not use: an index written there would end its search."""
+    paths = [
+        get_revision_path(storage_directory, revision_id)
+        for revision_id in session.scalars(select(Revision.id))
+    ]
+    if paths and not any(path.exists() for path in paths):
+        raise BookError(
+            f"STORAGE_DIR ({storage_directory.resolve()}) holds none of the library's PDFs. "
+            "Correct it, restore it from a backup, or ingest the library's books again first."
+        )
+
+
 def write_revision_files(
     book_path: Path, parts: Sequence[ParsedPart], revision_ids: Sequence[uuid.UUID], storage_directory: Path
 ) -> list[int]:

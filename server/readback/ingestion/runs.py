@@ -32,6 +32,10 @@ def execute_run(
         result = ingest()
     except (BookError, DownloadError, OSError) as error:
         mark_failed(run, str(error))
+    except KeyboardInterrupt:
+        mark_failed(run, INTERRUPTION_ERROR)
+        save_run(session_factory, run)
+        raise
     except Exception as error:
         if isinstance(error, DBAPIError) and error.connection_invalidated:
             # The book is not at fault: the run stays unfinished, and its job repeats it.

@@ -21,6 +21,9 @@ from readback.ingestion.revision_files import (
 from readback.library.models import Edition
 from readback.retrieval.service import ensure_index, prune_indexes
 
+# Not hidden files, such as the metadata that macOS stores in ._book.pdf.
+BOOK_FILE_PATTERN = "[!.]*.[pP][dD][fF]"
+
 
 @dataclass(frozen=True)
 class IngestionResult:
@@ -34,7 +37,7 @@ class IngestionResult:
 
 def find_book_paths(paths: Iterable[Path]) -> list[Path]:
     """Replace each directory with the PDFs directly in it. One without any is kept, and fails to ingest."""
-    return [book_path for path in paths for book_path in sorted(path.glob("*.[pP][dD][fF]")) or [path]]
+    return [book_path for path in paths for book_path in sorted(path.glob(BOOK_FILE_PATTERN)) or [path]]
 
 
 def ingest_book(

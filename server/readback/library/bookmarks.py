@@ -5,7 +5,6 @@ from http import HTTPStatus
 from sqlalchemy import delete, func, select
 from sqlalchemy.orm import Session
 
-from readback.accounts.service import lock_user
 from readback.errors import ApiError
 from readback.library import service
 from readback.library.models import Bookmark
@@ -26,18 +25,15 @@ def list_bookmarks(session: Session, user_id: uuid.UUID) -> Sequence[Bookmark]:
 
 
 def save_bookmark(session: Session, user_id: uuid.UUID, request: BookmarkRequest) -> Bookmark:
-    """Return the user's bookmark on the requested page, created if there is none."""
+    """Return the user's bookmark on the requested page, created if there is none. Needs the user's lock."""
     document = service.get_document(session, request.document_id)
     revision = service.get_revision(session, request.revision_id or document.current_revision_id)
     service.validate_position(revision, document.id, request.page)
-    lock_user(session, user_id)
     identity = {"user_id": user_id, "revision_id": revision.id, "page": request.page}
     if existing := session.scalar(select(Bookmark).filter_by(**identity)):
         return existing
-    if (
-        session.execute(select(func.count()).where(Bookmark.user_id == user_id)).scalar_one()
-        >= MAX_BOOKMARK_COUNT
-    ):
+    bookmark_count = session.execute(select(func.count()).where(Bookmark.user_id == user_id)).scalar_one()
+    if bookmark_count >= MAX_BOOKMARK_COUNT:
         raise BookmarkLimitError(f"An account holds up to {MAX_BOOKMARK_COUNT:,} bookmarks.")
     section = service.find_section_at_page(session, revision, request.page, request.section_id)
     bookmark = Bookmark(**identity, document_id=document.id, section=section)

@@ -44,8 +44,9 @@ class Document(Base):
     regulation: Mapped[str | None]
     category_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("categories.id"))
     sort_order: Mapped[int] = mapped_column(default=0)
-    current_revision_id: Mapped[uuid.UUID] = mapped_column(unique=True)
-    """Has no foreign key, which would form a cycle with `Revision.document_id`."""
+    current_revision_id: Mapped[uuid.UUID]
+    """Has no foreign key, which would form a cycle with `Revision.document_id`. It is not unique either:
+    updating a unique column blocks every insert that refers to the row, until the book is published."""
 
     category: Mapped[Category] = relationship()
     current_revision: Mapped["Revision"] = relationship(

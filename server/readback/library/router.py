@@ -6,7 +6,7 @@ from fastapi.responses import FileResponse
 
 from readback.accounts.dependencies import CurrentUserDep, get_user_session
 from readback.dependencies import SessionDep, SettingsDep
-from readback.errors import NotFoundError, describe_errors
+from readback.errors import NotFoundError, UnavailableError, describe_errors
 from readback.library import bookmarks, reading, service
 from readback.library.files import PDF_MEDIA_TYPE, get_revision_path
 from readback.library.schemas import (
@@ -57,12 +57,10 @@ def record_view(
     responses={200: {"content": {PDF_MEDIA_TYPE: {}}}, 206: {"description": "The requested Range"}},
 )
 def get_revision_file(revision_id: uuid.UUID, session: SessionDep, settings: SettingsDep) -> FileResponse:
-    revision = service.get_revision(session, revision_id)
-    return FileResponse(
-        get_revision_path(settings.storage_dir, revision.id),
-        media_type=PDF_MEDIA_TYPE,
-        headers={"Cache-Control": IMMUTABLE_CACHE_CONTROL},
-    )
+    path = get_revision_path(settings.storage_dir, service.get_revision(session, revision_id).id)
+    if not path.is_file():
+        raise UnavailableError(f"The PDF of revision {revision_id} is missing from STORAGE_DIR.")
+    return FileResponse(path, media_type=PDF_MEDIA_TYPE, headers={"Cache-Control": IMMUTABLE_CACHE_CONTROL})
 
 
 @router.get("/revisions/{revision_id}/sections")

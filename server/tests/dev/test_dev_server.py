@@ -1,6 +1,6 @@
-import os
-import subprocess
+import signal
 import sys
+import time
 import uuid
 from pathlib import Path
 
@@ -12,8 +12,11 @@ from dev.settings import DevSettings
 from tests.assistant.stream_client import UNANSWERABLE_QUESTION, list_event_data, post_question
 from tests.factories import create_document
 from tests.ports import find_free_port
+from tests.production.api_process import ApiProcess
 
 PROJECT_DIRECTORY = Path(__file__).parents[3]
+DEV_SERVER_COMMAND = [sys.executable, "-m", "dev.server"]
+SIGNAL_INTERVAL_SECONDS = 0.01
 
 
 @pytest.fixture
@@ -58,16 +61,33 @@ def test_dev_routes_refuse_a_page_of_another_site(anonymous_client):
     assert response.status_code == 404
 
 
-def test_unreachable_database_is_explained_in_one_line():
-    environment = os.environ | {"DATABASE_URL": f"postgresql://127.0.0.1:{find_free_port()}/readback"}
-
-    result = subprocess.run(
-        [sys.executable, "-m", "dev.server"],
-        cwd=PROJECT_DIRECTORY,
-        env=environment,
-        capture_output=True,
-        text=True,
+def create_dev_process(directory, database_url):
+    return ApiProcess(
+        directory,
+        DEV_SERVER_COMMAND,
+        DATABASE_URL=database_url,
+        PYTHONPATH=str(PROJECT_DIRECTORY),
+        DEV_LIBRARY_DIR=str(directory),
     )
 
-    (line,) = result.stderr.splitlines()
+
+def test_unreachable_database_is_explained_in_one_line(tmp_path):
+    server = create_dev_process(tmp_path, f"postgresql://127.0.0.1:{find_free_port()}/readback")
+
+    server.spawn()
+
+    assert server.process.wait() == 1
+    (line,) = server.read_log().splitlines()
     assert line.startswith("Start PostgreSQL, or set DATABASE_URL")
+
+
+@pytest.mark.usefixtures("session_factory")
+def test_repeated_interrupt_stops_the_server_without_a_traceback(tmp_path, database_url):
+    server = create_dev_process(tmp_path, database_url)
+    server.start()
+
+    while server.process.poll() is None:
+        server.process.send_signal(signal.SIGINT)
+        time.sleep(SIGNAL_INTERVAL_SECONDS)
+
+    assert "Traceback" not in server.read_log()

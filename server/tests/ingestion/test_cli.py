@@ -1,8 +1,12 @@
+from unittest.mock import Mock
+
 import pytest
 from click.testing import CliRunner
 
 from readback.cli import cli
+from readback.ingestion import service
 from readback.ingestion.easa_client import HISTORY_PATH
+from readback.ingestion.runs import INTERRUPTION_ERROR
 
 
 @pytest.fixture
@@ -16,6 +20,13 @@ def test_ingest_reads_a_directory(run_command, write_book, tmp_path):
     result = run_command("ingest", tmp_path)
     assert result.exit_code == 0
     assert "Easy Access Rules for Air Operations, Feb 2025: Part-ORO" in result.output
+
+
+def test_hidden_file_in_a_directory_is_skipped(run_command, write_book, tmp_path):
+    path = write_book("Feb 2025")
+    # macOS writes such a metadata file beside each file on a USB drive or in an archive.
+    path.with_name(f"._{path.name}").touch()
+    assert run_command("ingest", tmp_path).exit_code == 0
 
 
 def test_bad_file_fails_the_command_but_not_the_other_files(run_command, write_book, tmp_path, find_document):
@@ -51,6 +62,33 @@ def test_sync_fails_when_a_book_fails(run_command, easa_site):
     assert run_command("sync").exit_code == 1
 
 
-def test_unavailable_database_is_named(run_command, command_environment):
+@pytest.mark.parametrize("arguments", [["sync"], ["sync", "--dry-run"]])
+def test_sync_says_when_no_edition_is_missing(run_command, easa_site, write_book, arguments):
+    easa_site.add_edition(write_book("Sep 2025"))
+    run_command("sync")
+    assert run_command(*arguments).stdout == "The library has the latest listed editions.\n"
+
+
+@pytest.mark.parametrize("arguments", [["migrate"], ["index", "rebuild"]])
+def test_unavailable_database_is_named(run_command, command_environment, arguments):
     command_environment["DATABASE_URL"] += "_missing"
-    assert "check DATABASE_URL" in run_command("migrate").stderr
+    assert "check DATABASE_URL" in run_command(*arguments).stderr
+
+
+def test_malformed_database_url_is_named(run_command, command_environment):
+    command_environment["DATABASE_URL"] = "readback"
+    assert "DATABASE_URL: " in run_command("migrate").output
+
+
+def test_migrate_refuses_a_storage_directory_without_the_library(
+    run_command, command_environment, publish_edition, tmp_path
+):
+    publish_edition("Feb 2025")
+    command_environment["STORAGE_DIR"] = str(tmp_path / "other")
+    assert "holds none of the library's PDFs" in run_command("migrate").stderr
+
+
+def test_interrupted_ingestion_is_not_left_running(run_command, write_book, monkeypatch):
+    monkeypatch.setattr(service, "parse_book", Mock(side_effect=KeyboardInterrupt))
+    run_command("ingest", write_book("Feb 2025"))
+    assert INTERRUPTION_ERROR in run_command("runs").stdout

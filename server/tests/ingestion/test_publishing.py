@@ -4,7 +4,7 @@ import threading
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
-from sqlalchemy import select
+from sqlalchemy import select, text
 
 from readback.ingestion import publishing, revision_files, service
 from readback.ingestion.parsing import BookError
@@ -12,7 +12,9 @@ from readback.library.files import get_revision_path
 from readback.library.models import Category, Edition, Revision, Section
 from readback.updates.models import Comparison
 from tests.books import build_parsed_section, build_part
+from tests.concurrency import start_blocked_call
 
+REQUEST_TIMEOUT_SECONDS = 20
 FUEL_TEXT = "The operator should record the fuel on board before each flight and keep that record for a year."
 
 
@@ -214,3 +216,21 @@ def test_two_workers_keep_each_others_book_searchable(write_book, ingest_concurr
         )
     )
     assert {hit["documentCode"] for hit in client.get("/search", params={"q": "fuel"}).json()} == codes
+
+
+def test_user_can_write_while_a_new_edition_is_being_indexed(publish_edition, find_document, client, session):
+    publish_edition("Feb 2025")
+    document = find_document()
+    session.execute(text("LOCK TABLE index_pointer IN EXCLUSIVE MODE"))
+
+    with ThreadPoolExecutor(1) as executor, start_blocked_call(session, lambda: publish_edition("Mar 2026")):
+        follow = executor.submit(client.put, f"/follows/{document.id}")
+        assert follow.result(timeout=REQUEST_TIMEOUT_SECONDS).status_code == 204
+
+
+def test_new_book_is_refused_for_a_storage_directory_without_the_library(
+    publish_edition, write_book, session_factory, tmp_path
+):
+    publish_edition("Feb 2025")
+    with pytest.raises(BookError, match="STORAGE_DIR"):
+        service.ingest_book(write_book("Mar 2026"), session_factory, tmp_path / "other")

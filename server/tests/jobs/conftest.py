@@ -1,74 +1,67 @@
-"""A real Celery worker and a real Redis server, each a child process of the test."""
+"""Real Celery workers and a real Redis server, each a child process of the test."""
 
-import os
-import socket
-import subprocess
 import sys
 
 import pytest
 import redis
 
 from readback.jobs import CeleryJobQueue
+from tests.ports import find_free_port
+from tests.processes import ChildProcess
 from tests.waiting import wait_until
 
+WORKER_COMMAND = [sys.executable, "-m", "celery", "--app", "readback.worker", "worker"]
 
-class ChildProcess:
-    def __init__(self, command, directory, environment=None):
-        self.command = command
-        self.directory = directory
-        self.environment = os.environ | (environment or {})
-        self.process = None
+
+class RedisServer(ChildProcess):
+    def __init__(self, directory):
+        port = find_free_port()
+        self.url = f"redis://127.0.0.1:{port}"
+        command = ["redis-server", "--bind", "127.0.0.1", "--port", str(port), "--save", ""]
+        super().__init__(command, directory, directory / "redis.log")
 
     def start(self):
-        self.process = subprocess.Popen(self.command, cwd=self.directory, env=self.environment)
+        self.spawn()
+        wait_until(self.is_ready)
 
-    def kill(self):
-        if self.process is not None:
-            self.process.kill()
-            self.process.wait()
-
-
-@pytest.fixture
-def redis_port():
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        return listener.getsockname()[1]
-
-
-@pytest.fixture
-def redis_url(redis_port):
-    return f"redis://127.0.0.1:{redis_port}/0"
-
-
-@pytest.fixture
-def wait_for_redis(redis_url):
-    def is_redis_ready():
+    def is_ready(self):
         try:
-            return redis.Redis.from_url(redis_url).ping()
+            return redis.Redis.from_url(self.url).ping()
         except redis.ConnectionError:
             return False
 
-    return lambda: wait_until(is_redis_ready)
-
 
 @pytest.fixture
-def redis_server(redis_port, wait_for_redis, tmp_path):
-    command = ["redis-server", "--bind", "127.0.0.1", "--port", str(redis_port), "--save", ""]
-    server = ChildProcess(command, tmp_path)
+def redis_server(tmp_path):
+    server = RedisServer(tmp_path)
     server.start()
-    wait_for_redis()
     yield server
     server.kill()
 
 
 @pytest.fixture
-def job_queue(redis_server, redis_url):
-    return CeleryJobQueue(redis_url)
+def job_queue(redis_server):
+    return CeleryJobQueue(redis_server.url)
 
 
 @pytest.fixture
-def worker(redis_server, redis_url, command_environment, session_factory, tmp_path):
-    """Not yet started. It has no scheduler, so a test decides when each job runs."""
-    command = [sys.executable, "-m", "celery", "--app", "readback.worker", "worker", "--loglevel", "info"]
-    worker = ChildProcess(command, tmp_path, command_environment | {"REDIS_URL": redis_url})
-    yield worker
-    worker.kill()
+def create_worker(redis_server, command_environment, session_factory, tmp_path):
+    """Return a function that creates a worker which is not yet started."""
+    workers = []
+
+    def create_worker_process(*arguments, redis_url=redis_server.url):
+        variables = command_environment | {"REDIS_URL": redis_url}
+        workers.append(
+            ChildProcess([*WORKER_COMMAND, *arguments], tmp_path, tmp_path / "worker.log", variables)
+        )
+        return workers[-1]
+
+    yield create_worker_process
+    for worker in workers:
+        worker.kill()
+
+
+@pytest.fixture
+def worker(create_worker):
+    """It has no scheduler, so a test decides when each job runs."""
+    return create_worker()

@@ -17,6 +17,7 @@ class SmtpServer:
     def __init__(self):
         self.port = find_free_port()
         self.messages = []
+        self.recipient_reply = "250 OK"
 
     def start(self):
         self.controller = Controller(self, hostname=LOOPBACK_HOST, port=self.port, ready_timeout=30)
@@ -25,6 +26,10 @@ class SmtpServer:
     def stop(self):
         if not self.controller.loop.is_closed():
             self.controller.stop()
+
+    async def handle_RCPT(self, server, session, envelope, address, options):  # noqa: N802
+        envelope.rcpt_tos.append(address)
+        return self.recipient_reply
 
     async def handle_DATA(self, server, session, envelope):  # noqa: N802
         self.messages.append(email.message_from_bytes(envelope.content))

@@ -1,5 +1,7 @@
 import httpx
+import pytest
 
+EXIT_TIMEOUT_SECONDS = 60
 EMAIL = "pilot@example.org"
 
 
@@ -18,6 +20,20 @@ def test_refuses_to_start_without_a_secret(api):
 
     assert api.process.wait() == 1
     assert "SESSION_SECRET: Field required" in api.read_log()
+
+
+@pytest.mark.parametrize(
+    ("name", "value"),
+    [("TRUSTED_PROXIES", "127.0.0.1"), ("PORTAL_DIR", "missing"), ("DATABASE_URL", "readback")],
+)
+def test_invalid_setting_is_explained_in_one_line(api, name, value):
+    api.environment[name] = value
+
+    api.spawn()
+
+    assert api.process.wait(timeout=EXIT_TIMEOUT_SECONDS) == 1
+    (line,) = api.read_log().splitlines()
+    assert name in line.upper()
 
 
 def test_has_no_dev_route(client):
