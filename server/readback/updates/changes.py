@@ -62,13 +62,17 @@ def _build_change(
         title_diff = build_segments(spans, context_word_count=None)
     has_new_heading = change_type != "changed" or bool(title_diff)
     blocks = [line.block for line in text_diff.new_lines]
+    # When EASA drops an "[applicable from …]" line, its date is what the change tells.
+    dated_blocks = blocks or [
+        line.block for line in text_diff.old_lines if new and line.block.kind == "applicability"
+    ]
     return SectionChange(
         change_type=change_type,
         section=section,
         subpart=_find_subpart(section.path),
         change_page=section.page if has_new_heading else text_diff.first_page or section.page,
         source_act=next((block.source_act for block in blocks if block.source_act), section.source_act),
-        applicable_from=min(filter(None, (block.applicable_from for block in blocks)), default=None),
+        applicable_from=min(filter(None, (block.applicable_from for block in dated_blocks)), default=None),
         applicable_until=min(filter(None, (block.applicable_until for block in blocks)), default=None),
         title_diff=title_diff,
         diff=build_segments(text_diff.spans, CONTEXT_WORD_COUNT),

@@ -1,5 +1,6 @@
 """Stores the comparison of two revisions and its summary."""
 
+import re
 from collections import Counter
 from collections.abc import Sequence
 from textwrap import shorten
@@ -15,6 +16,7 @@ from readback.updates.models import Comparison, SectionChange
 
 MAIN_RULE_COUNT = 2
 MAX_RULE_NAME_LENGTH = 80
+DATE_LINE_PATTERN = re.compile(r"\[[^\]]*applicable from[^\]]*\]\.?", re.IGNORECASE)
 NO_CHANGE_SUMMARY = "No rule text changed."
 
 
@@ -49,18 +51,29 @@ def summarize_changes(changes: Sequence[SectionChange]) -> str:
         f"{first_count} {'section' if first_count == 1 else 'sections'} {first_type}",
         *(f"{count} {change_type}" for change_type, count in other_counts),
     ]
-    main_changes = sorted(changes, key=_rank_change, reverse=True)[:MAIN_RULE_COUNT]
+    text_changes = [change for change in changes if not _is_dropped_date_line(change)]
+    main_changes = sorted(text_changes or changes, key=_rank_change, reverse=True)[:MAIN_RULE_COUNT]
     names = [
         shorten(f"{change.section.ref} {change.section.title}", MAX_RULE_NAME_LENGTH, placeholder=ELLIPSIS)
         for change in sorted(main_changes, key=lambda change: change.position)
     ]
-    separator = ", including " if len(changes) > MAIN_RULE_COUNT else ": "
-    return f"{join_phrases(count_phrases)}{separator}{join_phrases(names)}."
+    separator = ", including " if len(changes) > len(main_changes) else ": "
+    summary = f"{join_phrases(count_phrases)}{separator}{join_phrases(names)}."
+    if not text_changes:
+        return f"{summary} Only “applicable from” lines were dropped."
+    if date_line_count := len(changes) - len(text_changes):
+        return f"{summary} In {date_line_count} of them, only an “applicable from” line was dropped."
+    return summary
 
 
 def join_phrases(phrases: Sequence[str]) -> str:
     *leading_phrases, last_phrase = phrases
     return f"{', '.join(leading_phrases)} and {last_phrase}" if leading_phrases else last_phrase
+
+
+def _is_dropped_date_line(change: SectionChange) -> bool:
+    """EASA drops the line once its date has passed, and the wording stays as it was."""
+    return not change.new_text and all(map(DATE_LINE_PATTERN.fullmatch, change.old_text.split("\n")))
 
 
 def _rank_change(change: SectionChange) -> tuple[bool, int]:

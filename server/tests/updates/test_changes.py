@@ -7,6 +7,12 @@ from readback.updates.changes import compute_changes
 from readback.updates.comparisons import summarize_changes
 from tests.books import build_section
 
+DATE_LINE = Block(
+    kind="applicability",
+    text="[applicable from 1 May 2025 – Regulation (EU) 2024/1111]",
+    page=1,
+    applicable_from=date(2025, 5, 1),
+)
 FUEL_TEXT = "The operator should record the fuel on board before each flight and keep that record for a year."
 CREW_TEXT = "Cabin crew should brief passengers seated beside an emergency exit about how it is opened."
 
@@ -155,6 +161,27 @@ def test_change_describes_the_paragraph_that_differs():
     )
     change = compute_change([unchanged], [unchanged, added])
     assert (change.change_page, change.applicable_from, change.source_act) == (2, future_date, "Regulation 2")
+
+
+def test_dropped_date_line_gives_the_change_its_date():
+    assert compute_change([FUEL_TEXT, DATE_LINE], [FUEL_TEXT]).applicable_from == DATE_LINE.applicable_from
+
+
+def test_summary_sets_dropped_date_lines_apart():
+    old = [build_section("A.1", FUEL_TEXT, DATE_LINE), build_section("A.2", "Old text.")]
+    new = [build_section("A.1", FUEL_TEXT), build_section("A.2", "New text.")]
+    assert summarize_changes(compute_changes(old, new)) == (
+        "2 sections changed, including A.2 Findings. "
+        "In 1 of them, only an “applicable from” line was dropped."
+    )
+
+
+def test_summary_says_when_only_date_lines_were_dropped():
+    changes = compute_changes([build_section("A.1", FUEL_TEXT, DATE_LINE)], [build_section("A.1", FUEL_TEXT)])
+    assert (
+        summarize_changes(changes)
+        == "1 section changed: A.1 Findings. Only “applicable from” lines were dropped."
+    )
 
 
 def test_summary_names_the_counts_and_prefers_binding_rules():
