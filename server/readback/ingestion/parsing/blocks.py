@@ -151,7 +151,7 @@ class _BlockBuilder:
         self.purple_flags.append(is_purple)
 
 
-def _join_paragraph(lines: list[Line]) -> tuple[list[Marker], str, list[int]]:
+def _join_paragraph(lines: list[Line]) -> tuple[Sequence[Marker], str, list[int]]:
     """Return the markers, the text, and the text offsets at which pages start."""
     markers, text = lines[0].markers, lines[0].text
     first_word, _, rest = text.partition(" ")

@@ -14,6 +14,7 @@ from readback.ingestion.parsing.page_objects import Shape
 SNAP_TOLERANCE = 2.6
 MAX_PIECE_GAP = 3.4
 MIN_EDGE_LENGTH = 6.0
+MIN_PAGE_FILLING_ROW_HEIGHT = 350.0
 MIN_RULED_SHARE = 0.85
 
 # A (row, column) pair.
@@ -65,16 +66,17 @@ class Grid:
 
 def find_grids(rulings: Sequence[Box]) -> list[Grid]:
     """Return the grids of two or more columns, smallest first, so that a nested table precedes its frame."""
-    horizontals = _merge_edges(
+    horizontal_pieces = [
         Edge(box.center[1], box.left, box.right)
         for box in rulings
         if box.width > max(box.height, SNAP_TOLERANCE)
-    )
+    ]
     verticals = _merge_edges(
         Edge(box.center[0], box.top, box.bottom)
         for box in rulings
         if box.height > max(box.width, SNAP_TOLERANCE)
     )
+    horizontals = _merge_edges([*horizontal_pieces, *_close_open_rows(verticals)])
     grids = [_build_grid(*component) for component in _group_connected(horizontals, verticals)]
     grids = [grid for grid in grids if len(grid.xs) > 2 and len(grid.ys) > 1]
     return sorted(grids, key=lambda grid: grid.box.width * grid.box.height)
@@ -115,6 +117,17 @@ def _merge_edges(pieces: Iterable[Edge]) -> list[Edge]:
         else:
             edges.append(Edge(position, start, end))
     return [edge for edge in edges if edge.end - edge.start >= MIN_EDGE_LENGTH]
+
+
+def _close_open_rows(verticals: list[Edge]) -> list[Edge]:
+    """Return a top border for each set of equal column lines: a row that fills a page may have none."""
+    groups: dict[tuple[float, float], list[Edge]] = defaultdict(list)
+    for vertical in verticals:
+        if vertical.end - vertical.start > MIN_PAGE_FILLING_ROW_HEIGHT:
+            groups[vertical.start, vertical.end].append(vertical)
+    return [
+        Edge(top, group[0].position, group[-1].position) for (top, _), group in groups.items() if group[2:]
+    ]
 
 
 def _group_connected(horizontals: list[Edge], verticals: list[Edge]) -> list[tuple[list[Edge], list[Edge]]]:

@@ -6,7 +6,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass, field
 
 from readback.ingestion.parsing.lines import Line
-from readback.ingestion.parsing.page_layout import Item
+from readback.ingestion.parsing.page_layout import Item, SourceLine
 from readback.ingestion.parsing.pdf_reader import OutlineEntry
 from readback.ingestion.parsing.style import MIN_HEADING_FONT_SIZE, is_title_color
 from readback.ingestion.parsing.wrapping import MAX_LINE_PITCH_RATIO, join_lines
@@ -15,6 +15,7 @@ from readback.library.blocks import SectionKind
 # An outline destination lies this many items before its heading at most.
 MAX_HEADING_OFFSET = 3
 MIN_SHARED_PREFIX_LENGTH = 8
+ACT_NAME = re.compile(r"Regulation \(E[UC]\) (?:No )?\d+/\d+|ED Decision \d+/\d+/R")
 TITLE_LEVELS = (
     re.compile(r"cover regulation|annex\b|preamble|table of contents", re.IGNORECASE),
     re.compile(r"subpart|appendices|book\b", re.IGNORECASE),
@@ -102,9 +103,16 @@ def _split_at_styles(heading: Heading, has_outline: bool) -> list[Heading]:
             headings.append(Heading(title, level, item.page, item.band_kind))
             index = end
         else:
-            headings[-1].items.append(item)
+            headings[-1].items.append(item if headings[-1].items else _detect_source_line(item))
             index += 1
     return headings
+
+
+def _detect_source_line(item: Item) -> Item:
+    """Directly under a heading, the bare name of an act is a source line even if it is set as body text."""
+    if isinstance(item, Line) and ACT_NAME.fullmatch(item.full_text):
+        return SourceLine(item.full_text, item.box, item.page)
+    return item
 
 
 def _is_heading_line(line: Line) -> bool:

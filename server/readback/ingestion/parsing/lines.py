@@ -47,7 +47,7 @@ class Line:
     """
 
     text: str
-    markers: list[Marker]
+    markers: Sequence[Marker]
     box: Box
     x: float
     text_x: float
@@ -115,7 +115,7 @@ def _build_line(runs: list[TextRun]) -> Line:
     math_length = sum(len(run.text) for run in visible_runs if run.is_math)
     return Line(
         text=" ".join(text.split()),
-        markers=markers,
+        markers=tuple(markers),
         box=merge_boxes(run.box for run in visible_runs),
         x=visible_runs[0].x,
         text_x=first_text_run.x,

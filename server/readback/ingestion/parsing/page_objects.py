@@ -16,7 +16,9 @@ from readback.ingestion.parsing.geometry import Box
 from readback.ingestion.parsing.style import Color
 
 MAX_RULING_THICKNESS = 3.2
+MAX_TICK_BOX_SIZE = 16.0
 MIN_BOLD_WEIGHT = 600
+RECTANGLE_SEGMENT_COUNT = 5
 TEXT_BUFFER_LENGTH = 4096
 FONT_NAME_BUFFER_LENGTH = 256
 
@@ -82,9 +84,11 @@ class _ObjectReader:
         self._text_page = page.get_textpage()
         self._bounds = [ctypes.c_float() for _ in range(4)]
         self._channels = [ctypes.c_uint() for _ in range(4)]
+        self._draw_mode = ctypes.c_int(), ctypes.c_int()
         self._matrix = pdfium_c.FS_MATRIX()
         self._font_size = ctypes.c_float()
         self._text_buffer = (ctypes.c_ushort * TEXT_BUFFER_LENGTH)()
+        self._colors: dict[Color, Color] = {}
         self._fonts: dict[int, tuple[str, bool]] = {}
 
     def read_object(self, handle: pdfium_c.FPDF_PAGEOBJECT, transform: pdfium.PdfMatrix) -> None:
@@ -119,14 +123,18 @@ class _ObjectReader:
         if min(box.width, box.height) <= MAX_RULING_THICKNESS:
             self.objects.rulings.append(Shape(box, self._get_color(handle)))
             return
-        edges = self._get_straight_edges(handle, transform)
+        fill_mode, is_stroked = self._draw_mode
+        pdfium_c.FPDFPath_GetDrawMode(handle, fill_mode, is_stroked)
+        # Shaded tables have hundreds of rectangles a page, whose points are costly to read.
+        is_shading = (
+            not is_stroked.value and pdfium_c.FPDFPath_CountSegments(handle) == RECTANGLE_SEGMENT_COUNT
+        )
+        edges = [] if is_shading else self._get_straight_edges(handle, transform)
         if edges is None:
             self.objects.drawings.append(box)
             return
-        fill_mode, is_stroked = ctypes.c_int(), ctypes.c_int()
-        pdfium_c.FPDFPath_GetDrawMode(handle, fill_mode, is_stroked)
         color = self._get_color(handle)
-        if is_stroked.value:
+        if is_stroked.value and max(box.width, box.height) > MAX_TICK_BOX_SIZE:
             self.objects.rulings.extend(Shape(edge, color) for edge in edges)
         if fill_mode.value:
             self.objects.fills.append(Shape(box, color))
@@ -166,7 +174,9 @@ class _ObjectReader:
     def _get_color(self, handle: pdfium_c.FPDF_PAGEOBJECT) -> Color:
         red, green, blue, alpha = self._channels
         pdfium_c.FPDFPageObj_GetFillColor(handle, red, green, blue, alpha)
-        return red.value, green.value, blue.value
+        color = red.value, green.value, blue.value
+        # One tuple for each colour is less to pickle.
+        return self._colors.setdefault(color, color)
 
     def _get_text(self, handle: pdfium_c.FPDF_PAGEOBJECT) -> str:
         buffer = self._text_buffer

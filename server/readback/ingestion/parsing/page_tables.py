@@ -1,7 +1,8 @@
 """Fills a page's grids with its text."""
 
 from collections import Counter, defaultdict
-from dataclasses import dataclass, field, replace
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
 from itertools import pairwise
 from math import inf
 
@@ -30,7 +31,7 @@ class Cell:
     is_purple: bool = False
     is_filled: bool = False
     """The text runs over several lines down to the bottom of the cell."""
-    lines: list[Line] = field(default_factory=list)
+    lines: Sequence[Line] = ()
 
 
 @dataclass
@@ -43,14 +44,13 @@ class TableFragment:
 
 
 def extract_table(grid: Grid, runs: list[TextRun], page: int) -> tuple[TableFragment | None, list[TextRun]]:
-    """Return the table in `grid` and the runs outside it. The text of a form is left to be read as lines."""
+    """Return the table in `grid` and the runs outside it. Other ruled text is left to be read as lines."""
     runs_by_span: dict[CellSpan | None, list[TextRun]] = defaultdict(list)
     for run in runs:
         runs_by_span[grid.find_span(*_get_anchor(run))].append(run)
     spans = {span for row in grid.spans for span in row}
     cells = {span: _build_cell(grid, span, runs_by_span[span]) for span in spans}
-    text_length = sum(len(cell.text) for cell in cells.values())
-    if sum(len(cells[span].text) for span in grid.open_spans) >= MIN_FORM_TEXT_SHARE * text_length:
+    if not _is_table(grid, cells):
         return None, runs
     cells_by_row = {span: _distribute_points(cell, grid, span) for span, cell in cells.items()}
     rows = _drop_redundant_rows(
@@ -62,8 +62,17 @@ def extract_table(grid: Grid, runs: list[TextRun], page: int) -> tuple[TableFrag
     row_counts = Counter(cell for row in rows for cell in row)
     rows = [subrow for row in rows for subrow in _split_stacked_row(row, row_counts)]
     for cell in cells.values():
-        cell.lines = []
+        cell.lines = ()
     return TableFragment(grid.box, rows, page), runs_by_span[None]
+
+
+def _is_table(grid: Grid, cells: dict[CellSpan, Cell]) -> bool:
+    """A flow chart's box has no text that is narrower than the grid, and a form's text is mostly unruled."""
+    filled_cells = [cell for cell in cells.values() if cell.text]
+    if all(cell.right - cell.left == grid.box.width for cell in filled_cells):
+        return False
+    open_length = sum(len(cells[span].text) for span in grid.open_spans)
+    return open_length < MIN_FORM_TEXT_SHARE * sum(len(cell.text) for cell in filled_cells)
 
 
 def _get_anchor(run: TextRun) -> tuple[float, float]:
@@ -161,4 +170,4 @@ def _is_row_start(cells: list[Cell], baseline: float) -> bool:
 
 def _slice_cell(cell: Cell, top: float, bottom: float) -> Cell:
     lines = [line for line in cell.lines if top <= line.baseline < bottom]
-    return replace(cell, text=join_lines(lines), lines=[]) if cell.lines else cell
+    return replace(cell, text=join_lines(lines), lines=()) if cell.lines else cell

@@ -6,16 +6,17 @@ from dataclasses import dataclass
 from readback.library.blocks import SectionKind
 
 MATERIAL = r"(?:AMC|GM)(?: No\.? ?\d+|-?\d+(?:\.\d+)?[a-z]?| \d(?= ))?(?![A-Za-z\d]*[a-z]{2})"
-CS_RULE = r"CS(?:-[A-Z\d]+)?[ .](?:[A-Z\d-]+\.)*[A-Z]?\d+[A-Za-z]?\b"
+CS_RULE = r"CS(?:-[A-Z\d]+| [A-Z]{2,4}(?= \d))?[ .](?:[A-Z\d-]+(?:\([AH]\))?\.)*[A-Z]?\d+[A-Za-z]?\b"
 # EASA sometimes omits the last full stop of a rule with a lettered subpart: "ORO.FC232", "IAM.GEN.VCA 160".
 DOTTED_RULE = (
-    r"(?:\d{2,3}[A-Z]?|[A-Z][A-Z/-]*)(?:\.[A-Z][A-Za-z/-]*(?:(?<=-)\d+)?)*"
+    r"(?:[A-Z]?\d{2,3}[A-Z]?|[A-Z][A-Z/-]*(?:\([AH]\))?)(?:\.[A-Z][A-Za-z/-]*(?:(?<=-)\d+)?)*"
     r"(?:\.[A-Z]?\d+|(?<=\.[A-Z]{2}) ?\d{3}|(?<=\.[A-Z]{3}) ?\d{3})[A-Za-z]?(?:\.[A-Z\d]+s?\b)*"
 )
 ARTICLE = r"Articles? \d+[a-z]{0,2}\b"
 NUMBER = r"(?:[IVX]+[a-d]?|\d+[A-Za-z]?|[A-Z])\b"
 DIVISION = rf"(?:Appendix|APPENDIX|Annex|ANNEX|PART) {NUMBER}"
-RULE = rf"{CS_RULE}|{DOTTED_RULE}|{ARTICLE}|{DIVISION}"
+TECHNICAL_STANDARD_ORDER = r"ETSO-2?C\d+[a-z]?\b"
+RULE = rf"{CS_RULE}|{DOTTED_RULE}|{ARTICLE}|{DIVISION}|{TECHNICAL_STANDARD_ORDER}"
 POINT = r"\((?:[a-z]{1,4}\d?|[A-Z]|\*+|\d[\w.]*|\d[^()]*\d)\)"
 POINTS = rf"(?:\.\d+[a-z]?)?(?: ?{POINT}(?:\d\b)?|(?<=\))\))*"
 PART_NAME = r"\(?Part[- ][A-Z\d]+\b\)?"
@@ -35,6 +36,8 @@ NAMED_RULE = re.compile(rf"(?<![\w.(])(?:{RULE})(?!\w| to (?:AMC|GM))|(?<=AMC )(
 SHORTHAND_NUMBERS = re.compile(
     r"(?P<stem>Article|[A-Z\d.]+\.)s? ?\d+(?P<rest>(?:(?:[&;] ?| and | to )\d+\b(?!\.))+)"
 )
+# A heading can name a second rule after the title of the first.
+LATER_RULE = re.compile(rf"(?: and| &) (?:{MATERIAL} )?({DOTTED_RULE})")
 STRUCTURAL_REFERENCE = re.compile(r"(?:SUBPART|SECTION|CHAPTER) \w+", re.IGNORECASE)
 KIND_PREFIX = re.compile(r"(?:(?:Appendix|Annex) (?:\w+ )?to )?(?P<kind>AMC|GM|CS)(?![a-z])")
 MATERIAL_PREFIX = re.compile(rf"^({MATERIAL})\.?(?=[A-Z])")
@@ -60,6 +63,7 @@ def parse_heading(heading: str) -> HeadingText:
     if kind in ("amc", "gm") and (match := MATERIAL_REFERENCE.match(text)):
         ref = match[0]
         named_rules = _find_named_rules(ref[prefix.start("kind") :] if prefix else ref)
+        named_rules += LATER_RULE.findall(text, match.end())
     elif match := APPENDIX_TO_POINT.match(text):
         ref, named_rules = match[0], [match["rule"]]
     elif match := RULE_REFERENCE.match(text):

@@ -52,7 +52,9 @@ class Table:
         candidates = self.rows[: min(MAX_HEADER_ROW_COUNT, len(self.rows) - 1)]
         header = list(takewhile(_is_white_row, candidates)) or list(takewhile(_is_bold_row, candidates))
         if not header and candidates and _is_plain_header(candidates[0]):
-            header = list(takewhile(lambda row: _shares_cell(row, candidates[0]), candidates))
+            header = candidates[:1]
+        if header:
+            header += list(takewhile(lambda row: _shares_cell(row, candidates[0]), candidates[len(header) :]))
         if len(header) == 1 < len(candidates) and len(_get_texts(header[0])) == 1 < len(
             _get_texts(candidates[1])
         ):

@@ -15,10 +15,12 @@ INDENT_TOLERANCE = 4.0
 FONT_SIZE_TOLERANCE = 0.7
 JUSTIFICATION_TOLERANCE = 1.5
 CLAUSE_END = re.compile(r"(?:[.:;!?\]][’”)]?|; (?:and|or))$")
+# No-break spaces tie a number to its unit, "(2 000 ft)", but PDFium can report them as plain spaces.
+UNBREAKABLE_START = re.compile(r"(?:\(?\d+ )*\S+")
 DANGLING_WORD = re.compile(r" (?:the|an|any|of|to|in|for|with|by|than)$")
 BROKEN_COMPOUND = re.compile(r"\S[-–]$")
 CONJUNCTION = re.compile(r"(?:and|or)[ /]")
-CUT_WORD = re.compile(r"[\w%=][a-z\d_%/.]|[/_]\S|\.[a-z]")
+CUT_WORD = re.compile(r"[\w%=][a-z\d_%/.)]|[/_]\S|\.[a-z]")
 
 
 def is_wrapped(previous: Line, line: Line) -> bool:
@@ -94,7 +96,8 @@ def _starts_with_marker(line: Line) -> bool:
 
 def _is_full(previous: Line, line: Line) -> bool:
     """Return whether the first word of `line` would not have fitted at the end of `previous`."""
-    word_width = (len(line.full_text.partition(" ")[0]) + 1) * CHARACTER_WIDTH_RATIO * line.size
+    word = UNBREAKABLE_START.match(line.full_text)
+    word_width = (len(word[0] if word else "") + 1) * CHARACTER_WIDTH_RATIO * line.size
     return previous.box.right + word_width >= previous.right_margin
 
 

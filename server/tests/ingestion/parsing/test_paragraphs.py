@@ -45,6 +45,13 @@ def test_wrapped_lines_join_with_a_space(rule_pdf):
     assert list_texts(rule_pdf) == [f"{FULL_LINE} EU-registered."]
 
 
+def test_line_that_wraps_before_a_number_and_its_unit_continues(rule_pdf):
+    first_line = FULL_LINE.removesuffix(" which are")
+    rule_pdf.add_paragraph(first_line, "7 consecutive days.")
+
+    assert list_texts(rule_pdf) == [f"{first_line} 7 consecutive days."]
+
+
 def test_reference_at_the_start_of_a_wrapped_line_is_not_a_marker(rule_pdf):
     rule_pdf.add_paragraph(FULL_LINE, "(b) aircraft.")
 
@@ -113,6 +120,13 @@ def test_source_lines_date_the_text_below_them_and_are_not_text(rule_pdf):
 
     assert section.source_act == "Regulation (EU) 2021/1963"
     assert [block.source_act for block in section.blocks] == [section.source_act, "Regulation (EU) 2018/1142"]
+
+
+def test_source_line_set_as_body_text_is_not_text(rule_pdf):
+    rule_pdf.add_paragraph("Regulation (EU) No 965/2012")
+    rule_pdf.add_paragraph("Keep records.")
+
+    assert list_texts(rule_pdf) == ["Keep records."]
 
 
 @pytest.mark.parametrize(

@@ -38,6 +38,12 @@ def test_value_merged_across_rows_stands_in_each_row(rule_pdf):
     assert rule_pdf.parse_blocks()[0].rows[2] == ["1700", "13:00", "10:30"]
 
 
+def test_rows_beside_a_merged_header_cell_are_header_rows(rule_pdf):
+    rule_pdf.add_table([["Start", "Sectors", "<"], ["|", "2", "3"], EARLY_ROW])
+
+    assert rule_pdf.parse_blocks()[0].header_row_count == 2
+
+
 def test_full_width_row_is_not_repeated_as_a_value(rule_pdf):
     rule_pdf.add_table([HEADER, ["Night duties", "<", "<"], LATE_ROW])
 
@@ -121,3 +127,20 @@ def test_cells_without_ruled_lines_are_not_interleaved(rule_pdf):
     assert [block.text for block in rule_pdf.parse_blocks()] == [
         "Linear lateral deviations are limited to half."
     ]
+
+
+def test_row_that_fills_a_page_needs_no_horizontal_lines(rule_pdf):
+    rule_pdf.add_page()
+    for index in range(3):
+        rule_pdf.canvas.line(MARGIN + index * COLUMN_WIDTH, 90, MARGIN + index * COLUMN_WIDTH, 750)
+    rule_pdf.draw_text("Left", MARGIN + 5, y=735)
+    rule_pdf.draw_text("Right", MARGIN + COLUMN_WIDTH + 5, y=735)
+
+    assert rule_pdf.parse_blocks()[0].rows == [["Left", "Right"]]
+
+
+def test_tick_box_beside_a_border_adds_no_column(rule_pdf):
+    rule_pdf.add_table([HEADER, ["", "Yes", "No"]])
+    rule_pdf.canvas.rect(MARGIN + 1, rule_pdf.y + 3, 12, 12)
+
+    assert rule_pdf.parse_blocks()[0].rows == [HEADER, ["", "Yes", "No"]]
