@@ -10,7 +10,7 @@ from readback.ingestion.parsing.edition import MONTH_PATTERN, parse_month
 from readback.ingestion.parsing.references import parse_heading
 from readback.library.blocks import Block
 
-BRACKET_START = re.compile(r"\[[^\[\]]{0,60}?\bapplicable\b", re.IGNORECASE)
+BRACKET_START = re.compile(r"\[[^\[\]]{0,120}?\bapplicable\b", re.IGNORECASE)
 OPEN_BRACKET = re.compile(rf"{BRACKET_START.pattern}[^\]]*$", re.IGNORECASE)
 DATED_BRACKET = re.compile(
     rf"{BRACKET_START.pattern} (?:as )?(?P<bound>from|until) "

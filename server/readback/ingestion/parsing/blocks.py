@@ -23,6 +23,7 @@ from readback.library.blocks import Block
 INDENT_TOLERANCE = 8.0
 CENTERING_TOLERANCE = 6.0
 MIN_CENTERED_INDENT = 150.0
+MAX_BRACKET_LINE_COUNT = 6
 MAX_SUBHEADING_LENGTH = 250
 MAX_SUBHEADING_SENTENCE_LENGTH = 60
 CAPTION_NUMBER = re.compile(r"(?:Table|Figure) [A-Z]?[.-]?\d[\w.-]*")
@@ -62,6 +63,13 @@ def _group_items(items: Sequence[Item]) -> list[Element]:
 
 def _continues_paragraph(lines: list[Line], line: Line) -> bool:
     if has_open_bracket(lines[-1].text):
+        return True
+    # A bracket can give a date for each kind of operation, a line each: "[for HEMS operations ...".
+    if (
+        lines[0].text.startswith("[for ")
+        and len(lines) < MAX_BRACKET_LINE_COUNT
+        and "]" not in lines[-1].text
+    ):
         return True
     if BRACKET_START.match(line.text):
         return False

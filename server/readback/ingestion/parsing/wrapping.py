@@ -16,7 +16,7 @@ FONT_SIZE_TOLERANCE = 0.7
 JUSTIFICATION_TOLERANCE = 1.5
 CLAUSE_END = re.compile(r"(?:[.:;!?\]][’”)]?|; (?:and|or))$")
 # No-break spaces tie a number to its unit, "(2 000 ft)", but PDFium can report them as plain spaces.
-UNBREAKABLE_START = re.compile(r"(?:\(?\d+ )*\S+")
+UNBREAKABLE_START = re.compile(r"(?:\(?\d+ |\(E[UC]\) )*\S+")
 DANGLING_WORD = re.compile(r" (?:the|an|any|of|to|in|for|with|by|than)$")
 BROKEN_COMPOUND = re.compile(r"\S[-–]$")
 CONJUNCTION = re.compile(r"(?:and|or)[ /]")

@@ -22,6 +22,7 @@ def list_dates(pdf):
         [FROM],
         ["[Applicable from 22 February 2026]"],
         ["[point (b) is applicable from 22 February 2026 – Regulation (EU) 2023/203]"],
+        ["[for HEMS operations", FROM.strip("[]"), "for other operations applicable from 1 May 2028]"],
         ["[applicable from 22", "February 2026 – Regulation (EU) 2023/203]"],
     ],
 )
