@@ -143,6 +143,16 @@ test.describe('the PDF', () => {
 
     await expect(getPdfPage(page, 9)).toContainText('Record-keeping');
   });
+
+  test('opens again after the connection is lost', async ({ signedInPage: page, account }) => {
+    await openReader(page, account, 'page=9&viewMode=text');
+    await page.waitForLoadState('networkidle');
+    await page.context().setOffline(true);
+
+    await getButton(page, 'Show as PDF').click();
+
+    await expect(getPdfPage(page, 9)).toContainText('Record-keeping');
+  });
 });
 
 test.describe('the text view', () => {
@@ -178,7 +188,7 @@ test.describe('the text view', () => {
     const initialTop = await getTop(link);
 
     await link.click();
-    await expect(getButton(page, 'Quote 66.A.20')).toBeInViewport();
+    await expect(getIndicator(page)).toHaveAccessibleName(/, 66.A.20,/);
     await page.goBack();
 
     await expect.poll(() => getTop(link)).toBeCloseTo(initialTop, 0);

@@ -90,10 +90,12 @@ export function useOpenRevision(documentId, requestedRevisionId) {
     return download && download.status !== 'downloading' ? 'download' : null;
   }
 
-  /** A stored copy is removed, which downloads it again. */
-  function retry() {
+  async function retry() {
     if (!document) return documentsQuery.refetch();
-    return copy ? removeCopies([copy]) : downloadRevision(documentId, revisionId);
+    if (!copy) return downloadRevision(documentId, revisionId);
+    // Removing a copy downloads it again. Without the server, what still works of it must stay.
+    const isServerReachable = isOnline && (await documentsQuery.refetch()).isSuccess;
+    return isServerReachable ? removeCopies([copy]) : contentQuery.refetch();
   }
 
   return {

@@ -35,7 +35,7 @@ function resolveParams(document, content, params) {
   }
   const position = resolveLocation(content, params);
   if (!position) return { ...getPagePosition(content, 1), isSectionMissing: true };
-  return { ...position, isMarked: params.blockIndex !== undefined };
+  return { ...position, isMarked: params.blockIndex !== undefined || Boolean(params.paragraph) };
 }
 
 /** Stores the position and shows it in the URL: on opening, when scrolling rests and on leaving. */

@@ -20,7 +20,7 @@ export function ReaderScreen({ navigation, route: { params } }) {
           document={document}
           content={content}
           params={params}
-          onDownloadAgain={retry}
+          onRetry={retry}
         />
       ) : (
         <ReaderPlaceholder {...loadState} params={params} />

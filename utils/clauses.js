@@ -1,3 +1,5 @@
+import { isFutureDate, isPastDate } from './dates';
+
 const CAPTION_PATTERN = /^(Table|Figure)\b/i;
 const DOTTED_NUMBER_PATTERN = /\d\.\d/;
 
@@ -59,4 +61,15 @@ export function getClause(section, blockIndex) {
     paragraph: formatMarkerPath([...leadIns, blocks[blockIndex]].map(({ marker }) => marker)),
     blocks: [...leadIns, ...blocks.slice(blockIndex, end)],
   };
+}
+
+/** Returns the index of the block that is in force as `paragraph`, such as "(b)(1)", if any. */
+export function findParagraph({ blocks }, paragraph) {
+  const blockIndex = listLeadIns(blocks).findIndex((leadIns, index) => {
+    const { marker, applicableFrom, applicableUntil } = blocks[index];
+    const markers = [...leadIns.map((leadIn) => blocks[leadIn].marker), marker];
+    const isInForce = !isFutureDate(applicableFrom) && !isPastDate(applicableUntil);
+    return isInForce && formatMarkerPath(markers) === paragraph;
+  });
+  return blockIndex < 0 ? undefined : blockIndex;
 }

@@ -5,10 +5,18 @@ const DIVISION_PATTERN = /^(SUBPART|SECTION|CHAPTER|PART|TITLE|ANNEX)\b/i;
 
 const isRule = ({ sectionKind }) => sectionKind === 'rule' || sectionKind === 'cs';
 
-/** An AMC or GM repeats its rule's title, and names its own subject in its first subheading. */
+/** An AMC or GM that repeats its rule's title names its own subject in its first subheading. */
 export function getSubject(section) {
-  const [firstBlock] = section.blocks;
-  const hasSubject = !isRule(section) && firstBlock?.kind === 'heading' && !isCaption(firstBlock);
+  const {
+    path,
+    sectionTitle,
+    blocks: [firstBlock],
+  } = section;
+  if (isRule(section)) return '';
+  const isTitleRepeated = path.some((title) =>
+    keepAlphanumerics(title).endsWith(keepAlphanumerics(sectionTitle)),
+  );
+  const hasSubject = isTitleRepeated && firstBlock?.kind === 'heading' && !isCaption(firstBlock);
   return hasSubject ? firstBlock.text : '';
 }
 

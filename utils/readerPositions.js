@@ -1,3 +1,4 @@
+import { findParagraph } from './clauses';
 import { findSectionAtPage } from './contents';
 import { getRowText } from './plainMatching';
 import { getLastPage } from './textRows';
@@ -41,7 +42,8 @@ export function getPagePosition({ revision, sections, rows }, requestedPage) {
 function findSection(sections, { sectionId, sectionKey, sectionRef, page }) {
   const namesakes = sections.filter((section) => section.sectionRef === sectionRef);
   return (
-    sections.find((section) => section.id === sectionId || section.sectionKey === sectionKey) ??
+    sections.find((section) => section.id === sectionId) ??
+    sections.find((section) => section.sectionKey === sectionKey) ??
     namesakes.findLast((section) => section.page <= page) ??
     namesakes[0]
   );
@@ -54,8 +56,9 @@ function findSection(sections, { sectionId, sectionKey, sectionRef, page }) {
  * @returns {Position | null}
  */
 export function resolveLocation(content, location) {
-  const { page, blockIndex } = location;
+  const { page, paragraph } = location;
   const section = findSection(content.sections, location);
+  const blockIndex = section && paragraph ? findParagraph(section, paragraph) : location.blockIndex;
   const isOnPage = (row) => !page || (row.page <= page && page <= getLastPage(row));
   const findRowIndex = (isMatch) =>
     content.rows.findIndex((row) => row.section === section && isOnPage(row) && isMatch(row));

@@ -178,6 +178,17 @@ describe('a stored document', () => {
     await expectReaderAt('Part-ORO', 4);
   });
 
+  it('keeps its text when a damaged PDF is retried offline', async () => {
+    const { document } = await openReader({ code: 'Part-145', sectionRef: '145.A.55' });
+    files.set(findFileUri('.pdf'), Buffer.from('damaged'));
+    await restartOffline(document);
+
+    await pressButton('Retry');
+    await pressButton('Show as text');
+
+    await expectTopRow('Record-keeping');
+  });
+
   it('is downloaded again when its PDF has disappeared', async () => {
     const { document } = await openReader();
     files.delete(findFileUri('.pdf'));

@@ -141,7 +141,19 @@ describe('links', () => {
   it('opens a rule of another document', async () => {
     await followLinkToPart66();
 
-    await expectTopRow('66.A.20');
+    expect(await findPageIndicator()).toHaveAccessibleName(/, 66.A.20,/);
+  });
+
+  it('opens the paragraph that a link names', async () => {
+    await followLinkToPart66();
+
+    await expectTopRow(/category A/i);
+  });
+
+  it('opens the version of a paragraph that is in force', async () => {
+    await openText({ sectionRef: '145.A.55', paragraph: '(f)' });
+
+    await expectTopRow(/own procedures set the format/);
   });
 
   it('returns to the same clause with Back', async () => {

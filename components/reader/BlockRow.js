@@ -4,12 +4,19 @@ import { Pressable, StyleSheet } from 'react-native';
 import { findRanges, getTableRowText } from '../../utils/plainMatching';
 import { colors, layout, spacing } from '../../utils/theme';
 import { BlockView } from '../blocks';
+import { TextLink } from '../buttons';
 import { AppText } from '../common';
 
 /** Returns the act that last amended a block, where it differs from that of the text above. */
 function findOwnSourceAct({ section, block, blockIndex }) {
   const previousAct = section.blocks[blockIndex - 1]?.sourceAct ?? section.sourceAct;
   return block.sourceAct === previousAct ? null : block.sourceAct;
+}
+
+/** The link "66.A.20(a)(1)" names the section 66.A.20 and its paragraph (a)(1). */
+function getLinkLocation({ text }, { start, end, documentId, sectionRef }) {
+  const linkText = Array.from(text).slice(start, end).join('');
+  return { documentId, sectionRef, paragraph: linkText.slice(sectionRef.length) || undefined };
 }
 
 function highlightMatches(block, pattern) {
@@ -24,6 +31,8 @@ export const BlockRow = memo(function BlockRow({
   pattern,
   isSelected,
   onSelect,
+  onLinkPress,
+  onOpenPage,
   ...viewProps
 }) {
   const { block } = row;
@@ -42,7 +51,20 @@ export const BlockRow = memo(function BlockRow({
           {sourceAct}
         </AppText>
       )}
-      <BlockView block={highlightMatches(block, pattern)} {...viewProps} />
+      <BlockView
+        block={highlightMatches(block, pattern)}
+        onLinkPress={(link) => onLinkPress(getLinkLocation(block, link))}
+        onOpenPage={onOpenPage}
+        {...viewProps}
+      />
+      {block.kind === 'table' && (
+        // The text view repeats a merged cell in each of its rows and columns, and a form loses its shape.
+        <TextLink
+          label={`See the table on page ${block.page}`}
+          onPress={() => onOpenPage(block.page)}
+          style={styles.tableLink}
+        />
+      )}
     </Pressable>
   );
 });
@@ -50,5 +72,6 @@ export const BlockRow = memo(function BlockRow({
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.xl, paddingVertical: 6, cursor: 'auto' },
   selectedRow: { backgroundColor: colors.surfaceRaised },
+  tableLink: { alignSelf: 'flex-end' },
   sourceAct: { marginBottom: spacing.xs, textAlign: 'right' },
 });

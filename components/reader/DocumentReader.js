@@ -23,7 +23,7 @@ import { TextView } from './TextView';
 const NOTES_PANEL_WIDTH = 380;
 
 /** One stored revision, as its PDF or as text, with the Reader's controls. */
-export function DocumentReader({ document, content, params, onDownloadAgain }) {
+export function DocumentReader({ document, content, params, onRetry }) {
   const navigation = useNavigation();
   const { isWide } = useWindowLayout();
   const { revision } = content;
@@ -107,7 +107,7 @@ export function DocumentReader({ document, content, params, onDownloadAgain }) {
             />
           ) : (
             <PdfPane
-              {...{ content, target, onDownloadAgain }}
+              {...{ content, target, onRetry }}
               pattern={find.pattern}
               onPageChange={reading.reportPage}
               onOpenPage={openPdfPage}

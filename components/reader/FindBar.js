@@ -43,7 +43,7 @@ export function FindBar({ find, hasSnippet }) {
   }
 
   return (
-    <View role="search" style={[styles.bar, { paddingTop: top + spacing.xs }]}>
+    <View role="toolbar" style={[styles.bar, { paddingTop: top + spacing.xs }]}>
       <View style={[layout.content, styles.controls]}>
         <IconButton icon="close" label="Close find" size={24} onPress={find.close} />
         <Input

@@ -4,10 +4,15 @@ import { DocumentUnavailable } from './DocumentUnavailable';
 import { PdfView } from './PdfView';
 
 /** The PDF, or a way to download it again when the viewer cannot read it. */
-export function PdfPane({ content, onDownloadAgain, ...viewProps }) {
+export function PdfPane({ content, onRetry, ...viewProps }) {
   const [hasFailed, setHasFailed] = useState(false);
   const handleError = useCallback(() => setHasFailed(true), []);
 
-  if (hasFailed) return <DocumentUnavailable failure="damaged" onRetry={onDownloadAgain} />;
+  async function retry() {
+    await onRetry();
+    setHasFailed(false);
+  }
+
+  if (hasFailed) return <DocumentUnavailable failure="damaged" onRetry={retry} />;
   return <PdfView source={content.pdfSource} onError={handleError} {...viewProps} />;
 }

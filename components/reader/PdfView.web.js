@@ -6,25 +6,24 @@ import 'react-pdf/dist/Page/TextLayer.css';
 
 import { colors, layout } from '../../utils/theme';
 import { PageScroller } from './browser/PageScroller';
+import { usePageSizes } from './browser/usePageSizes';
 
 pdfjs.GlobalWorkerOptions.workerSrc = `${process.env.EXPO_BASE_URL}/pdf.worker.min.mjs`;
 
-// The portal's content security policy forbids eval.
-const PDF_OPTIONS = { isEvalSupported: false };
-
-function measurePages(pdf) {
-  return Promise.all(
-    Array.from({ length: pdf.numPages }, async (_, index) => {
-      const { width, height } = (await pdf.getPage(index + 1)).getViewport({ scale: 1 });
-      return { width, height };
-    }),
-  );
-}
+const PDF_OPTIONS = {
+  // The portal's content security policy forbids eval.
+  isEvalSupported: false,
+  // One worker, started with the portal: its script could not be fetched later without a connection.
+  worker: new pdfjs.PDFWorker(),
+};
 
 /** Shows `target.page` whenever `target` is a new object. The callbacks must be stable. */
-export function PdfView({ source, onOpenPage, onError, ...scrollerProps }) {
-  const [pageSizes, setPageSizes] = useState(null);
-  const handleLoad = useCallback((pdf) => measurePages(pdf).then(setPageSizes, onError), [onError]);
+export function PdfView({ source, target, onOpenPage, onError, ...scrollerProps }) {
+  const [pdf, setPdf] = useState(null);
+  const [initialPage] = useState(target.page);
+  const [hasDrawnPage, setHasDrawnPage] = useState(false);
+  const pageSizes = usePageSizes(pdf, { initialPage, hasDrawnPage, onError });
+  const handlePageDrawn = useCallback(() => setHasDrawnPage(true), []);
 
   return (
     <View style={layout.fill}>
@@ -41,11 +40,16 @@ export function PdfView({ source, onOpenPage, onError, ...scrollerProps }) {
         loading={null}
         error={null}
         externalLinkTarget="_blank"
-        onLoadSuccess={handleLoad}
+        onLoadSuccess={setPdf}
         onLoadError={onError}
         onItemClick={({ pageNumber }) => onOpenPage(pageNumber)}
       >
-        {pageSizes && <PageScroller pageSizes={pageSizes} {...scrollerProps} />}
+        {pageSizes && (
+          <PageScroller
+            {...{ pageSizes, target, hasDrawnPage, ...scrollerProps }}
+            onPageDrawn={handlePageDrawn}
+          />
+        )}
       </Document>
     </View>
   );

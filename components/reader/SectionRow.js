@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { getSubject } from '../../utils/outline';
 import { layout, radii, sizes, spacing, tones } from '../../utils/theme';
 import { Touchable } from '../buttons';
@@ -8,6 +9,7 @@ import { AppText, SectionKindLabel } from '../common';
 /** A section in a list: its kind, number, page and title. `trailing` is a button of its own. */
 export function SectionRow({ section, isCurrent = false, trailing, style, onPress }) {
   const { sectionKind, sectionRef, sectionTitle, page } = section;
+  const { isLargeText } = useWindowLayout();
   const title = getSubject(section) || sectionTitle;
   return (
     <View style={[styles.row, isCurrent && styles.currentRow, style]}>
@@ -17,7 +19,7 @@ export function SectionRow({ section, isCurrent = false, trailing, style, onPres
         onPress={onPress}
         style={styles.button}
       >
-        <View style={styles.referenceRow}>
+        <View style={[layout.row, isLargeText && styles.wrappingRow]}>
           <SectionKindLabel kind={sectionKind} isStatic />
           <AppText
             variant="reference"
@@ -51,6 +53,6 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     padding: spacing.sm,
   },
-  referenceRow: { ...layout.row, flexWrap: 'wrap', rowGap: 2 },
+  wrappingRow: { flexWrap: 'wrap', rowGap: 2 },
   reference: { flexShrink: 1, maxWidth: '100%' },
 });

@@ -44,7 +44,7 @@ export function TextView({
     [],
   );
   const openReference = useCallback(
-    ({ documentId, sectionRef }) => onOpenLink({ documentId, sectionRef, viewMode: 'text' }),
+    (location) => onOpenLink({ ...location, viewMode: 'text' }),
     [onOpenLink],
   );
 

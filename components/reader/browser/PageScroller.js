@@ -32,7 +32,14 @@ function useViewportSize(scrollerRef) {
 }
 
 /** Scrolls through all pages, and renders only those in and next to the viewport. */
-export function PageScroller({ pageSizes, target, pattern, onPageChange }) {
+export function PageScroller({
+  pageSizes,
+  target,
+  pattern,
+  hasDrawnPage,
+  onPageDrawn,
+  onPageChange,
+}) {
   const scrollerRef = useRef(null);
   const viewport = useViewportSize(scrollerRef);
   const [zoom, setZoom] = useState(DEFAULT_ZOOM);
@@ -83,6 +90,8 @@ export function PageScroller({ pageSizes, target, pattern, onPageChange }) {
     const offset = element.getBoundingClientRect().top - scroller.getBoundingClientRect().top;
     if (offset > scroller.clientHeight * LOWEST_TARGET_RATIO) {
       scroller.scrollBy(0, offset - scroller.clientHeight * READING_LINE_RATIO);
+      // Moves the anchor now, because new page sizes may arrive before the browser's own event.
+      scroller.dispatchEvent(new Event('scroll'));
     }
   }, []);
 
@@ -108,9 +117,11 @@ export function PageScroller({ pageSizes, target, pattern, onPageChange }) {
     actions[event.key]();
   }
 
-  const firstIndex = Math.max(range.first - OVERSCAN_PAGE_COUNT, 0);
+  // The worker draws one page at a time, and the visible one must be first.
+  const overscanCount = hasDrawnPage ? OVERSCAN_PAGE_COUNT : 0;
+  const firstIndex = Math.max(range.first - overscanCount, 0);
   const shownFrames =
-    viewport.width > 0 ? frames.slice(firstIndex, range.last + OVERSCAN_PAGE_COUNT + 1) : [];
+    viewport.width > 0 ? frames.slice(firstIndex, range.last + overscanCount + 1) : [];
   const contentStyle = {
     position: 'relative',
     minWidth: Math.max(...frames.map(({ width }) => width)),
@@ -138,6 +149,7 @@ export function PageScroller({ pageSizes, target, pattern, onPageChange }) {
               pattern={pattern}
               target={firstIndex + offset + 1 === target.page ? target : undefined}
               onTargetFound={revealTarget}
+              onDrawn={onPageDrawn}
             />
           ))}
         </div>

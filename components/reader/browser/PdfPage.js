@@ -26,7 +26,14 @@ function markMatches(text, pattern) {
 }
 
 /** With `target`, passes the element that holds its excerpt to `onTargetFound`. */
-export const PdfPage = memo(function PdfPage({ page, frame, pattern, target, onTargetFound }) {
+export const PdfPage = memo(function PdfPage({
+  page,
+  frame,
+  pattern,
+  target,
+  onTargetFound,
+  onDrawn,
+}) {
   const pageRef = useRef(null);
   const [textLayerCount, setTextLayerCount] = useState(0);
   const countTextLayer = useCallback(() => setTextLayerCount((count) => count + 1), []);
@@ -46,6 +53,7 @@ export const PdfPage = memo(function PdfPage({ page, frame, pattern, target, onT
         width={frame.width}
         devicePixelRatio={Math.min(window.devicePixelRatio, maxPixelRatio)}
         loading={null}
+        onRenderSuccess={onDrawn}
         onRenderTextLayerSuccess={countTextLayer}
         customTextRenderer={pattern ? renderText : undefined}
       />
