@@ -4,7 +4,7 @@ from dataclasses import dataclass
 
 import numpy as np
 
-from readback.retrieval.arrays import FloatArray, IntArray
+from readback.retrieval.arrays import BoolArray, FloatArray, IntArray
 from readback.retrieval.evidence import compute_library_evidence, compute_word_evidence, find_missing_part
 from readback.retrieval.facets import compare_facets
 from readback.retrieval.features import compute_features
@@ -27,6 +27,8 @@ class Candidates:
     question: AnalyzedQuestion
     passages: IntArray
     rules: IntArray
+    sections: IntArray
+    is_binding: BoolArray
     feature_names: list[str]
     features: FloatArray
     """One row for each feature and one column for each passage."""
@@ -45,6 +47,8 @@ def collect_candidates(index: Index, question: AnalyzedQuestion) -> Candidates:
         question=question,
         passages=passages,
         rules=index.passages.rules[passages],
+        sections=index.passages.sections[passages],
+        is_binding=index.passages.is_binding[passages],
         feature_names=list(features),
         features=np.array(list(features.values()), np.float32),
         bonuses=_compute_bonuses(index, question, passages),

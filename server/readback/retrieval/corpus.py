@@ -89,11 +89,11 @@ def build_corpus(sections: Sequence[SourceSection], data: ExpansionData) -> Corp
     passages, sections = library.passages, library.sections
     tokenizer = Tokenizer()
     synonyms = tokenize_synonyms(tokenizer, data.synonyms + _find_abbreviations(library))
-    tokens = [
-        tokenizer.tokenize_texts(texts)
+    passage_tokens = tokenizer.tokenize_texts([passage.indexed_text for passage in passages])
+    title_tokens = tokenizer.tokenize_texts([section.title for section in sections])
+    other_fields = [
+        _tokenize_distinct(tokenizer, texts)
         for texts in (
-            [passage.indexed_text for passage in passages],
-            [section.title for section in sections],
             [passage.lead_in_text for passage in passages],
             [passage.defined_term or passage.subheading for passage in passages],
             [_describe_subdivisions(section) for section in sections],
@@ -101,8 +101,10 @@ def build_corpus(sections: Sequence[SourceSection], data: ExpansionData) -> Corp
             data.unanswerable_questions,
         )
     ]
-    texts, titles, lead_ins, headings, subdivisions, queries, unanswerable = (
-        tokenized.count_terms(len(tokenizer.term_ids)) for tokenized in tokens
+    term_count = len(tokenizer.term_ids)
+    texts, titles = passage_tokens.count_terms(term_count), title_tokens.count_terms(term_count)
+    lead_ins, headings, subdivisions, queries, unanswerable = (
+        tokens.count_terms(term_count)[rows] for tokens, rows in other_fields
     )
     section_contexts = TITLE_WEIGHT * titles + subdivisions.minimum(1)
     contents = texts + lead_ins + section_contexts[links.passage_sections]
@@ -123,7 +125,13 @@ def build_corpus(sections: Sequence[SourceSection], data: ExpansionData) -> Corp
     lexicon = build_lexicon(
         tokenizer, count_items_per_term(contents) + count_items_per_term(queries), synonyms
     )
-    return Corpus(library, links, lexicon, passage_tokens=tokens[0], title_tokens=tokens[1], counts=counts)
+    return Corpus(library, links, lexicon, passage_tokens, title_tokens, counts)
+
+
+def _tokenize_distinct(tokenizer: Tokenizer, texts: Sequence[str]) -> tuple[TokenizedTexts, IntArray]:
+    """Tokenise a repeated text once. Return the tokens, and the row that each of `texts` has in them."""
+    rows = {text: row for row, text in enumerate(dict.fromkeys(texts))}
+    return tokenizer.tokenize_texts(list(rows)), np.array([rows[text] for text in texts], np.intp)
 
 
 def _link_items(library: Library, data: ExpansionData) -> Links:

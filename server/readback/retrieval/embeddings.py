@@ -49,8 +49,7 @@ def fit_embeddings(corpus: Corpus, term_weights: FloatArray) -> Embeddings:
         return normalize_rows(keep_largest(vectorize(term_counts), MAX_TARGET_TERM_COUNT))
 
     rule_texts = RULE_TEXT_WEIGHT * summarize(counts.rule_contents)
-    # A query of a rule that is not loaded has no text to move towards.
-    queries = np.flatnonzero(np.isin(corpus.links.query_rules, corpus.links.section_rules))
+    queries = _select_training_queries(corpus)
     rules = corpus.links.query_rules[queries]
     query_texts = counts.query_texts[queries]
     # The query is taken out of its own target, or training would only memorise it.
@@ -65,6 +64,13 @@ def fit_embeddings(corpus: Corpus, term_weights: FloatArray) -> Embeddings:
         rules=_normalize((rule_texts + QUERY_TEXT_WEIGHT * vectorize(counts.rule_queries)) @ terms),
         passages=_normalize(passages @ terms),
     )
+
+
+def _select_training_queries(corpus: Corpus) -> IntArray:
+    """Return the queries of loaded rules, and at most as many others, so that a small library builds fast."""
+    is_loaded = np.isin(corpus.links.query_rules, corpus.links.section_rules)
+    others = np.random.default_rng(0).permutation(np.flatnonzero(~is_loaded))
+    return np.concatenate([np.flatnonzero(is_loaded), others[: is_loaded.sum()]])
 
 
 def _train_terms(queries: SparseMatrix, targets: SparseMatrix, rules: IntArray) -> FloatArray:

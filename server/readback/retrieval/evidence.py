@@ -5,7 +5,7 @@ import math
 import numpy as np
 
 from readback.retrieval.arrays import FloatArray
-from readback.retrieval.facets import compare_facets
+from readback.retrieval.facets import check_special_aircraft, compare_facets
 from readback.retrieval.index import Index
 from readback.retrieval.matching import Matches
 from readback.retrieval.questions import AnalyzedQuestion
@@ -29,6 +29,9 @@ def compute_word_evidence(index: Index, question: AnalyzedQuestion) -> dict[str,
         "foreign_word_share": float(is_foreign.sum()) / word_count,
         "scaled_log_odds": float(log_odds.sum()) / math.sqrt(len(concepts) or 1),
         "lowest_log_odds": float(log_odds.min(initial=0)),
+        "highest_log_odds": float(log_odds.max(initial=0)),
+        "has_reference_code": float(bool(question.named_parts or question.hinted_rules)),
+        "is_follow_up": float(question.is_follow_up),
         "best_unanswerable_cosine": float(unanswerable_cosines.max(initial=0)),
     }
 
@@ -36,19 +39,32 @@ def compute_word_evidence(index: Index, question: AnalyzedQuestion) -> dict[str,
 def compute_library_evidence(index: Index, question: AnalyzedQuestion, matches: Matches) -> dict[str, float]:
     """Compare loaded rules with those that are not loaded, on the expansion queries that both have."""
     scores = _score_by_queries(index, question, matches)
-    is_loaded = index.rules.is_loaded
-    best_loaded = float(scores.max(initial=0, where=is_loaded))
-    best_absent = float(scores.max(initial=0, where=~is_loaded))
+    best_loaded, best_absent = _split_maxima(index, scores)
+    loaded_embedding, absent_embedding = _split_maxima(index, matches.rule_embeddings)
+    loaded_cosine, absent_cosine = _split_maxima(index, matches.rule_best_queries)
+    is_absent = ~index.rules.is_loaded
     votes = matches.rule_votes**2
     named_parts = question.named_parts
+    absent_facets = int(index.rules.facets[(scores * is_absent).argmax()]) if best_absent else 0
     return {
-        "best_query_cosine": float(matches.rule_best_queries.max(initial=0)),
+        "best_query_cosine": max(loaded_cosine, absent_cosine),
         "best_query_score": max(best_loaded, best_absent),
+        "best_rule_embedding": max(loaded_embedding, absent_embedding),
         "absent_rule_lead": max(best_absent - best_loaded, 0),
         "loaded_rule_lead": math.sqrt(max(best_loaded - best_absent, 0)),
-        "absent_vote_share": float(votes.sum(where=~is_loaded) / (votes.sum() or 1)),
+        "absent_embedding_lead": absent_embedding - loaded_embedding,
+        "absent_cosine_lead": absent_cosine - loaded_cosine,
+        "absent_vote_share": float(votes[is_absent].sum() / (votes.sum() or 1)),
+        "absent_aircraft_match": float(check_special_aircraft(absent_facets & question.facets)),
+        "log_loaded_rule_share": math.log((np.count_nonzero(index.rules.is_loaded) + 1) / (len(scores) + 1)),
         "names_absent_part": float(bool(named_parts) and min(named_parts) >= len(index.documents)),
     }
+
+
+def _split_maxima(index: Index, rule_scores: FloatArray) -> tuple[float, float]:
+    """Return the best score of the loaded rules, which the index numbers first, and of the others."""
+    loaded_scores, absent_scores = np.split(rule_scores, [np.count_nonzero(index.rules.is_loaded)])
+    return float(loaded_scores.max(initial=0)), float(absent_scores.max(initial=0))
 
 
 def find_missing_part(index: Index, question: AnalyzedQuestion, matches: Matches) -> str | None:
@@ -70,6 +86,8 @@ def _score_by_queries(index: Index, question: AnalyzedQuestion, matches: Matches
     part_scales[question.named_parts] += NAMED_PART_WEIGHT
     scales = part_scales[index.rules.parts] + FACET_WEIGHT * has_facet - FACET_WEIGHT * has_conflict
     scores: FloatArray = scales * (
-        matches.rule_queries + (matches.rule_best_queries + matches.rule_votes) / 4
+        matches.rule_queries
+        + matches.rule_embeddings / 2
+        + (matches.rule_best_queries + matches.rule_votes) / 4
     )
     return scores

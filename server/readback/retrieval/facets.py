@@ -93,8 +93,12 @@ def compare_facets(chosen: int, item_facets: IntArray) -> tuple[BoolArray, BoolA
     return item_facets & chosen > 0, has_conflict
 
 
+def check_special_aircraft(facets: int) -> bool:
+    """Whether `facets` names helicopters, drones or the like, and not aeroplanes."""
+    return bool(facets & DIMENSION_MASKS["aircraft"]) and not facets & SCOPE_BITS[Scope.AEROPLANE]
+
+
 def check_unasked_aircraft(chosen: int, item_facets: IntArray) -> BoolArray:
-    """Return which items are only for helicopters, drones and the like, when `chosen` has no aircraft."""
-    aircraft = item_facets & (0 if chosen & DIMENSION_MASKS["aircraft"] else DIMENSION_MASKS["aircraft"])
-    is_unasked: BoolArray = (aircraft > 0) & (aircraft & SCOPE_BITS[Scope.AEROPLANE] == 0)
-    return is_unasked
+    """Return which items are for special aircraft only, when `chosen` names no aircraft at all."""
+    is_unasked = not chosen & DIMENSION_MASKS["aircraft"]
+    return np.array([is_unasked and check_special_aircraft(facets) for facets in item_facets.tolist()], bool)

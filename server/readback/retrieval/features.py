@@ -21,13 +21,16 @@ def compute_features(
     rules = index.passages.rules[passages]
     traits: Features = dict(zip(TRAIT_NAMES, index.passages.traits[passages].T, strict=True))
     headings = _compare_headings(index, question.query, passages)
+    concepts = _compare_concepts(index, question, passages)
+    passage_embeddings = index.embeddings.passages[passages] @ matches.embedding
+    log_passage_counts = np.log(index.rules.passages.offsets[rules + 1] - index.rules.passages.offsets[rules])
     return {
         **traits,
         **headings,
-        **_compare_concepts(index, question, passages),
+        **concepts,
         **_compare_scopes(index, question, passages),
         "log_rule_query_count": np.log1p(index.rules.query_counts[rules]),
-        "log_rule_passage_count": np.log(np.diff(index.rules.passages.offsets)[rules]),
+        "log_rule_passage_count": log_passage_counts,
         "log_passage_query_count": np.log1p(index.passages.query_counts[passages]),
         "rule_embedding": matches.rule_embeddings[rules],
         "rule_contents": matches.rule_contents[rules],
@@ -35,7 +38,10 @@ def compute_features(
         "rule_best_query": matches.rule_best_queries[rules],
         "rule_votes": matches.rule_votes[rules],
         "part_votes": np.sqrt(matches.part_votes)[index.passages.documents[passages]],
-        "passage_embedding": index.embeddings.passages[passages] @ matches.embedding,
+        "passage_embedding": passage_embeddings,
+        # In a long rule, such as a list of definitions, the passage says more than the rule as a whole.
+        "long_rule_passage_embedding": log_passage_counts * passage_embeddings,
+        "long_rule_passage_coverage": log_passage_counts * concepts["passage_coverage"],
         "passage_contents": matches.passage_contents[passages],
         "passage_best_query": matches.passage_best_queries[passages],
         "defined_term_match": traits["is_definition"] * headings["heading_cosine"],

@@ -14,7 +14,7 @@ from readback.retrieval.rule_catalog import Rule
 from readback.retrieval.sources import SourceDocument
 from readback.retrieval.tokens import PhraseIndex
 
-FORMAT_VERSION = 2
+FORMAT_VERSION = 3
 """Increase it when a class of the index, or the way that text becomes terms or passages, changes."""
 
 
@@ -54,6 +54,8 @@ class PassageTable:
     """One column for each of `traits.TRAIT_NAMES`."""
     is_quotable: BoolArray
     """False for a heading or a figure without text."""
+    is_binding: BoolArray
+    """True for a rule or a CS, false for AMC and GM."""
     is_ended: BoolArray
     """Whether `ended_rules` lists the rule."""
     query_counts: IntArray

@@ -16,7 +16,7 @@ from readback.retrieval.expansion_data import ExpansionData
 from readback.retrieval.facets import find_heading_facets, find_reference_facets, merge_facets
 from readback.retrieval.index import Index, IndexedSection, PassageTable, QueryTable, RuleTable, SectionTable
 from readback.retrieval.passage_texts import PassageText, get_applicability
-from readback.retrieval.sources import SourceDocument, SourceSection
+from readback.retrieval.sources import BINDING_KINDS, SourceDocument, SourceSection
 from readback.retrieval.term_weights import compute_term_log_odds, compute_term_weights
 from readback.retrieval.tokens import PhraseIndex
 from readback.retrieval.traits import TRAIT_NAMES, compute_traits
@@ -121,6 +121,7 @@ def _build_passage_table(corpus: Corpus, rules: RuleTable, term_weights: FloatAr
         facets=_find_passage_facets(passages, rules.facets[links.passage_rules]),
         traits=_compute_library_traits(library),
         is_quotable=np.array([_has_quotable_block(passage) for passage in passages], bool),
+        is_binding=np.array([passage.section.kind in BINDING_KINDS for passage in passages], bool),
         is_ended=np.array(is_ended_section, bool)[links.passage_sections],
         query_counts=np.bincount(links.query_passages.values, minlength=len(passages)),
         text_offsets=compute_offsets([len(text) for text in encoded_texts]),

@@ -17,6 +17,8 @@ TOP_PASSAGE_COUNT = 100
 # A high power lets the few closest expansion queries decide the vote.
 VOTE_EXPONENT = 4
 HINT_BONUS = 0.4
+# Keeps a rule's own text among its candidates, however many AMC and GM passages it has.
+BINDING_TEXT_BONUS = 0.15
 
 
 @dataclass(frozen=True)
@@ -73,6 +75,7 @@ def select_passages(index: Index, question: AnalyzedQuestion, matches: Matches) 
     is_usable = _check_usable(index, question, passages) & ~index.passages.is_ended[passages]
     passages, owners = passages[is_usable], owners[is_usable]
     scores = matches.passage_contents[passages] + matches.passage_best_queries[passages]
+    scores += BINDING_TEXT_BONUS * index.passages.is_binding[passages]
     order = np.lexsort((-scores, owners))
     ranks_in_rule = np.arange(len(order)) - np.searchsorted(owners, owners)
     selections = [passages[order[ranks_in_rule < MAX_PASSAGES_PER_RULE]]]

@@ -8,6 +8,7 @@ import numpy as np
 from readback.retrieval.index import Index
 from readback.retrieval.references import MarkerPath, TypedReference, find_references, split_section_ref
 from readback.retrieval.rule_catalog import contains_paragraph
+from readback.retrieval.sources import BINDING_KINDS
 
 # "Part-145" and "Regulation 965/2012", or a code that has no other meaning when it stands alone.
 PART_NAME_PATTERN = re.compile(
@@ -67,7 +68,7 @@ def rank_named_sections(index: Index, named_rule: NamedRule) -> dict[int, int]:
     for section in np.unique(index.passages.sections[passages]).tolist():
         row = index.sections.rows[section]
         number, _, markers = split_section_ref(row.ref)
-        is_named_kind = row.kind == reference.kind if reference.kind else row.kind in ("rule", "cs")
+        is_named_kind = row.kind == reference.kind if reference.kind else row.kind in BINDING_KINDS
         has_paragraph = markers[:1] == reference.paragraph[:1]
         fits[section] = is_named_kind * (
             1 + 3 * (number == reference.number) + has_paragraph + (markers == reference.paragraph)

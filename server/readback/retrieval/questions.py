@@ -33,6 +33,12 @@ DURATION_PATTERN = re.compile(
 QUANTITY_PATTERN = re.compile(
     r"how (many|much|high|low|far|close|heavy|fast)|\b(max|min)(imum|ima)?\b|\blimits?\b", re.IGNORECASE
 )
+# Words of conversation, which would otherwise count as rare and telling terms.
+FILLER_PATTERN = re.compile(
+    r"\b(actually|anyway|anything|basically|clarify|confused|exactly|explain|guys|hello|honestly|know|simply"
+    r"|something|somebody|someone|sure|surely|tell me|think|thought|understand|want(?:s|ed)? to|wondering)\b",
+    re.IGNORECASE,
+)
 # A follow-up keeps the subject of the previous question, but not what that asked about it.
 ASPECT_PATTERN = re.compile(r"\bhow \w+|\b(valid|validity|need|required|when|who|means?)\b", re.IGNORECASE)
 
@@ -61,7 +67,7 @@ def analyze_question(index: Index, question: Question, context: Sequence[str] = 
     """`context` holds the earlier questions whose subject `question` inherits, newest first."""
     text = question.text
     references = find_named_rules(index, text)
-    words = read_words(index.lexicon, remove_references(text, references))
+    words = read_words(index.lexicon, FILLER_PATTERN.sub(" ", remove_references(text, references)))
     is_bare_reference = (
         len(words.content_terms) + words.unknown_count <= MAX_WORD_COUNT_BESIDE_GENERIC_REFERENCE
     )

@@ -1,5 +1,6 @@
-"""Applies the learned weights: orders the candidates, and turns the best one's features into probabilities."""
+"""Applies the learned weights: orders the candidates, and estimates how good the best one is."""
 
+from collections import Counter
 from dataclasses import dataclass
 
 import numpy as np
@@ -11,6 +12,9 @@ from readback.retrieval.contracts import MAX_PASSAGE_COUNT
 from readback.retrieval.model import RankingModel, Weights, compute_logit
 
 NAMED_RULE_PROBABILITY = 0.99
+MAX_PASSAGES_PER_SECTION = 4
+MIN_COUNTERPART_PRIORITY = 0.06
+RULE_NORM = 1
 
 
 @dataclass(frozen=True)
@@ -45,16 +49,45 @@ def rank_candidates(candidates: Candidates, ranker: Weights) -> Ranking:
     scores = np.array([ranker[name] for name in names], np.float32) @ candidates.features + candidates.bonuses
     shares = np.exp(scores - scores.max())
     shares /= shares.sum()
+    priorities = _compute_priorities(candidates, shares)
+    order = _select_passages(candidates, priorities)
+    evidence = candidates.evidence | dict(zip(names, candidates.features[:, order[0]].tolist(), strict=True))
+    evidence["rule_share"] = float(priorities[order[0]])
+    return Ranking(candidates, candidates.passages[order], shares[order], priorities[order], evidence)
+
+
+def _compute_priorities(candidates: Candidates, shares: FloatArray) -> FloatArray:
     by_share = np.argsort(-shares, kind="stable")
     _, first_positions, rule_numbers = np.unique(
         candidates.rules[by_share], return_index=True, return_inverse=True
     )
     priorities = shares.copy()
-    priorities[by_share[first_positions]] = np.bincount(rule_numbers, shares[by_share])
-    order = np.argsort(-priorities, kind="stable")[:MAX_PASSAGE_COUNT]
-    evidence = candidates.evidence | dict(zip(names, candidates.features[:, order[0]].tolist(), strict=True))
-    evidence["rule_share"] = float(priorities[order[0]])
-    return Ranking(candidates, candidates.passages[order], shares[order], priorities[order], evidence)
+    priorities[by_share[first_positions]] = np.bincount(rule_numbers, shares[by_share] ** RULE_NORM) ** (
+        1 / RULE_NORM
+    )
+    # An answer from an AMC needs the binding text beside it, and the other way round.
+    first = priorities.argmax()
+    is_counterpart = (candidates.rules == candidates.rules[first]) & (
+        candidates.is_binding != candidates.is_binding[first]
+    )
+    counterpart = by_share[is_counterpart[by_share]][:1]
+    priorities[counterpart] = np.maximum(
+        priorities[counterpart], MIN_COUNTERPART_PRIORITY * priorities[first]
+    )
+    return priorities
+
+
+def _select_passages(candidates: Candidates, priorities: FloatArray) -> list[int]:
+    selected: list[int] = []
+    section_counts: Counter[int] = Counter()
+    order = np.argsort(-priorities, kind="stable")
+    for position, section in zip(order.tolist(), candidates.sections[order].tolist(), strict=True):
+        section_counts[section] += 1
+        if section_counts[section] <= MAX_PASSAGES_PER_SECTION:
+            selected.append(position)
+        if len(selected) == MAX_PASSAGE_COUNT:
+            break
+    return selected
 
 
 def estimate_probabilities(ranking: Ranking, model: RankingModel) -> Probabilities:

@@ -9,7 +9,7 @@ from typing import NamedTuple
 from readback.retrieval.expansion_data import ExpansionQuery
 from readback.retrieval.passage_texts import PassageText
 from readback.retrieval.references import MarkerPath, build_reference_key, split_markers, split_section_ref
-from readback.retrieval.sources import SourceSection
+from readback.retrieval.sources import BINDING_KINDS, SourceSection
 from readback.retrieval.text import extract_terms
 
 MAX_LINKED_PASSAGE_COUNT = 40
@@ -35,7 +35,7 @@ class RuleCatalog:
 
     def add_section(self, section: SourceSection, passages: dict[int, PassageText]) -> int:
         """Register `section` with its numbered passages, and return the number of its rule."""
-        is_guidance = section.kind in ("amc", "gm")
+        is_guidance = section.kind not in BINDING_KINDS
         rule_ref = section.rule_refs[0] if is_guidance and section.rule_refs else section.ref
         rule = self._add_rule(section.document.code, rule_ref)
         key = self._build_key(section.document.code), self._build_key(section.ref)

@@ -2,7 +2,7 @@ import uuid
 from datetime import date
 from typing import Annotated
 
-from pydantic import StringConstraints
+from pydantic import BeforeValidator, StringConstraints
 
 from readback.library.blocks import SectionKind
 from readback.schemas import ApiModel, Pagination, TextRange
@@ -11,10 +11,15 @@ MIN_QUERY_LENGTH = 2
 MAX_QUERY_LENGTH = 200
 
 
+def convert_empty_to_none(value: object) -> object:
+    """Read `category=` and `part=` without a value as no filter."""
+    return value or None
+
+
 class SearchRequest(Pagination):
     q: Annotated[str, StringConstraints(min_length=MIN_QUERY_LENGTH, max_length=MAX_QUERY_LENGTH)]
-    category: uuid.UUID | None = None
-    part: str | None = None
+    category: Annotated[uuid.UUID | None, BeforeValidator(convert_empty_to_none)] = None
+    part: Annotated[str | None, BeforeValidator(convert_empty_to_none)] = None
     """A document code, such as Part-ORO."""
 
 

@@ -10,6 +10,8 @@ from sqlalchemy.orm import Session
 from readback.library.blocks import Block, SectionKind
 from readback.library.models import Category, Document, Section
 
+BINDING_KINDS = ("rule", "cs")
+
 
 @dataclass(frozen=True)
 class SourceDocument:

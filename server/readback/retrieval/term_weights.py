@@ -34,7 +34,7 @@ def compute_term_weights(corpus: Corpus) -> FloatArray:
 
 
 def compute_term_log_odds(corpus: Corpus) -> FloatArray:
-    """Return the log odds of each term occurring in an expansion query and not in an unanswerable question."""
+    """Return the log odds that a text with each term is an expansion query and not unanswerable."""
     queries, unanswerable = corpus.counts.query_texts, corpus.counts.unanswerable_texts
     query_rates = (count_items_per_term(queries) + 0.5) / (queries.shape[0] + 1)
     unanswerable_rates = (count_items_per_term(unanswerable) + UNANSWERABLE_SMOOTHING_COUNT * query_rates) / (
