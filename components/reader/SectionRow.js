@@ -28,8 +28,12 @@ export function SectionRow({ section, isCurrent = false, trailing, style, onPres
           >
             {sectionRef}
           </AppText>
-          <AppText variant="footnote" color={isCurrent ? 'textSecondary' : 'textMuted'}>
-            p. {page}
+          <AppText
+            variant="footnote"
+            color={isCurrent ? 'textSecondary' : 'textMuted'}
+            style={styles.page}
+          >
+            {`p.\u00a0${page}`}
           </AppText>
         </View>
         {Boolean(title) && (
@@ -53,6 +57,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     padding: spacing.sm,
   },
+  page: { flexShrink: 0 },
   wrappingRow: { flexWrap: 'wrap', rowGap: 2 },
   reference: { flexShrink: 1, maxWidth: '100%' },
 });
