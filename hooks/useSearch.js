@@ -1,8 +1,8 @@
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { searchLibrary } from '../services/libraryService';
-import { addRecentQuery, getQueryStatus, normalizeQuery } from '../utils/search';
+import { addRecentQuery, areQueriesRelated, getQueryStatus, normalizeQuery } from '../utils/search';
 import { createPagedQuery, STALE_TIME } from './queryConfig';
 import { useIsOnline } from './useConnectivity';
 import { useOfflineDocuments } from './useDownloads';
@@ -52,7 +52,12 @@ export function useSearch({ query, categoryId, documentCode }) {
       queryKey: ['search', request],
       fetchPage: (page) => searchLibrary(request, page),
       enabled: isValid && isOnline,
-      placeholderData: keepPreviousData,
+      // The previous hits stay while the user types on, but not for an unrelated query.
+      placeholderData: (previousData, previousQuery) =>
+        areQueriesRelated(previousQuery?.queryKey[1].query, request.query)
+          ? previousData
+          : undefined,
+      retry: false,
       gcTime: STALE_TIME.long,
       meta: { isPersisted: false },
     }),

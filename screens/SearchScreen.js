@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
 
 import { GradientHeader, Screen, StateList } from '../components/common';
 import { SearchInput } from '../components/inputs';
@@ -7,7 +7,7 @@ import { HitCard, LocalSearchBanner, SearchFilters, SearchPlaceholder } from '..
 import { useDocuments } from '../hooks/useDocuments';
 import { useRecentQueries, useSearch, useSearchText } from '../hooks/useSearch';
 import { getQueryStatus } from '../utils/search';
-import { spacing } from '../utils/theme';
+import { colors, spacing } from '../utils/theme';
 
 const STALE_HIT_OPACITY = 0.6;
 
@@ -71,7 +71,16 @@ export function SearchScreen({ navigation, route }) {
         ListHeaderComponent={
           <View style={styles.header}>
             {isLocal && <LocalSearchBanner onRetry={retryServer} />}
-            <SearchFilters {...{ categoryId, documentCode }} onChange={setFilters} />
+            <View style={styles.filters}>
+              <SearchFilters {...{ categoryId, documentCode }} onChange={setFilters} />
+              {hasHits && hits.isPlaceholderData && (
+                <ActivityIndicator
+                  aria-label="Searching"
+                  color={colors.accent}
+                  style={styles.progress}
+                />
+              )}
+            </View>
           </View>
         }
         empty={
@@ -89,5 +98,7 @@ export function SearchScreen({ navigation, route }) {
 const styles = StyleSheet.create({
   // Chips have padding of their own, for their touch target.
   header: { gap: spacing.sm, marginVertical: -spacing.xs },
+  filters: { justifyContent: 'center' },
+  progress: { position: 'absolute', right: spacing.xs },
   staleHit: { opacity: STALE_HIT_OPACITY },
 });

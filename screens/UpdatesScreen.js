@@ -10,6 +10,7 @@ import {
   SectionHeading,
   StateList,
 } from '../components/common';
+import { NoFollowsState } from '../components/library';
 import { UpdateCard } from '../components/updates';
 import { useFollowedDocuments } from '../hooks/useFollows';
 import { useUpdates } from '../hooks/useUpdates';
@@ -46,18 +47,12 @@ export function UpdatesScreen({ navigation, route }) {
 
   const emptyState =
     isFollowedOnly && followsNothing ? (
-      <EmptyState
-        icon="star-outline"
-        title="You follow no documents yet"
-        message="Tap the star beside a document to hear when it is revised."
-        actionLabel="Open the library"
-        onAction={() => navigation.navigate('Library')}
-      />
+      <NoFollowsState onOpenLibrary={() => navigation.navigate('Library')} />
     ) : (
       <EmptyState
         icon="checkmark-done-outline"
         title={isEarlierIncluded ? 'No revisions yet' : 'No revisions since you joined'}
-        message={`When EASA revises a document${isFollowedOnly ? ' that you follow' : ''}, you see here what changed.`}
+        message={`When EASA revises a document${isFollowedOnly ? ' that you follow' : ''}, its changes appear here.`}
         actionLabel={EARLIER_LABEL}
         onAction={showEarlier}
       />

@@ -1,5 +1,8 @@
 import { httpClient } from './httpClient';
 
+// Short, because Search falls back to the downloaded documents when no reply arrives.
+const SEARCH_TIMEOUT_MS = 8000;
+
 /** @returns {Promise<import('./schema').CategoryOut[]>} */
 export async function fetchCategories(signal) {
   return (await httpClient.get('/categories', { signal })).data;
@@ -25,5 +28,5 @@ export async function saveFollow({ documentId, isFollowed }) {
 /** @returns {Promise<import('./schema').SearchHit[]>} */
 export async function searchLibrary({ query, categoryId, documentCode }, { signal, ...page }) {
   const params = { q: query, category: categoryId, part: documentCode, ...page };
-  return (await httpClient.get('/search', { params, signal })).data;
+  return (await httpClient.get('/search', { params, signal, timeout: SEARCH_TIMEOUT_MS })).data;
 }

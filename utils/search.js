@@ -15,6 +15,9 @@ export function getQueryStatus(text) {
   return countCharacters(query) > MAX_QUERY_LENGTH ? 'tooLong' : 'valid';
 }
 
+export const areQueriesRelated = (first = '', second) =>
+  first.startsWith(second) || second.startsWith(first);
+
 export function addRecentQuery(recentQueries, text) {
   const query = normalizeQuery(text).trim();
   const otherQueries = recentQueries.filter((entry) => entry.toLowerCase() !== query.toLowerCase());

@@ -115,6 +115,16 @@ describe('hits', () => {
 });
 
 describe('the query', () => {
+  it('does not bring back the hits of a cleared one while it loads', async () => {
+    await renderSearch(QUERY);
+    await screen.findAllByText(SOURCE_PATTERN);
+    await pressButton('Clear');
+
+    await pressButton(/^FCL.060/);
+
+    expect(screen.queryByText(SOURCE_PATTERN)).toBeNull();
+  });
+
   it('is sent once for a burst of keystrokes', async () => {
     await renderSignedInApp({ url: SEARCH_URL });
     const field = await screen.findByLabelText(FIELD_LABEL);

@@ -12,6 +12,7 @@ import {
   renderSignedInApp,
   setAirplaneMode,
 } from '../support';
+import { runSql } from '../support/database';
 import { expectRevisionAt, fetchChanges, findExportedFile } from '../support/library';
 import { fetchSection, publishEdition } from '../support/reader';
 
@@ -121,6 +122,26 @@ describe('the list', () => {
     await renderSignedInApp({ account, url: 'readback://changes/unknown' });
 
     expect(await screen.findByText('Revision not found')).toBeVisible();
+  });
+});
+
+describe('applicability', () => {
+  // No sample edition changes dated text.
+  const setChangeDates = (assignments) =>
+    runSql(`UPDATE section_changes SET ${assignments} WHERE id = '${findChange('changed').id}'`);
+
+  afterEach(() => setChangeDates('applicable_from = NULL, applicable_until = NULL'));
+
+  it.each([
+    ["applicable_from = '2999-03-27'", 'Applies from 27 March 2999'],
+    ["applicable_from = '2025-05-01'", /Applies since 1 May 2025$/],
+    ["applicable_until = '2999-03-26'", 'Applies until 26 March 2999'],
+  ])('dates a change with %s', async (assignment, expectedLabel) => {
+    setChangeDates(assignment);
+
+    await renderChanges();
+
+    expect(screen.getByText(expectedLabel)).toBeVisible();
   });
 });
 

@@ -65,7 +65,7 @@ export function RevisionChanges({ comparison, filters }) {
     <EmptyState
       icon="checkmark-done-outline"
       title="No rule text changed"
-      message={`${documentCode} reads the same as in ${comparison.previousRevision.label}.`}
+      message={`${documentCode} reads the same as in ${comparison.previousRevision.label}. Figures and formulas are not compared.`}
       actionLabel={`Open ${revision.label}`}
       onAction={() => openReader({ revisionId: revision.id })}
     />

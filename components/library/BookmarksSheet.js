@@ -35,7 +35,7 @@ export function BookmarksSheet({ isVisible, documents, onClose, onOpenLocation }
             message="Tap the bookmark in any document. It follows its rule into each new revision."
           />
         }
-        style={styles.list}
+        style={bookmarks.data?.length > 0 && styles.fullWidthList}
         contentContainerStyle={styles.content}
       />
     </Sheet>
@@ -47,7 +47,7 @@ function Separator() {
 }
 
 const styles = StyleSheet.create({
-  list: { marginHorizontal: -spacing.lg },
+  fullWidthList: { marginHorizontal: -spacing.lg },
   content: { padding: 0, paddingBottom: 0 },
   divider: { marginHorizontal: spacing.lg },
 });

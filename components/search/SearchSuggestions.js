@@ -19,8 +19,8 @@ export function SearchSuggestions({ onSelect }) {
     <View style={styles.suggestions}>
       {recentQueries.length > 0 && (
         <>
-          <View style={layout.row}>
-            <SectionHeading title="Recent searches" style={layout.fill} />
+          <View style={styles.recentHeader}>
+            <SectionHeading title="Recent searches" style={styles.recentHeading} />
             <TextLink label="Clear" aria-label="Clear recent searches" onPress={clearQueries} />
           </View>
           <RowGroup>
@@ -53,5 +53,7 @@ export function SearchSuggestions({ onSelect }) {
 }
 
 const styles = StyleSheet.create({
-  suggestions: { gap: spacing.md },
+  suggestions: { gap: spacing.md, marginTop: spacing.xs },
+  recentHeader: { ...layout.row, marginTop: spacing.xs },
+  recentHeading: { flex: 1, marginTop: 0 },
 });

@@ -51,7 +51,7 @@ export function DeleteAccountButton() {
         isConfirmDisabled={isLastStep && typedWord.trim().toUpperCase() !== CONFIRMATION_WORD}
         error={deleteAccount.error}
         onConfirm={() => (isLastStep ? deleteAccount.mutate() : setStep('confirmation'))}
-        // A request in flight cannot be called back, so the dialog must not suggest that it was.
+        // A request in flight cannot be cancelled, so the dialog stays open until it settles.
         onCancel={() => setIsOpen(deleteAccount.isPending)}
       >
         {isLastStep ? (

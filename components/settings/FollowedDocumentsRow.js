@@ -3,8 +3,8 @@ import { useState } from 'react';
 
 import { useDocuments } from '../../hooks/useDocuments';
 import { useFollowedDocuments } from '../../hooks/useFollows';
-import { EmptyState, ListSkeleton, QueryPlaceholder } from '../common';
-import { FollowButton } from '../library';
+import { ListSkeleton, QueryPlaceholder } from '../common';
+import { FollowButton, NoFollowsState } from '../library';
 import { DocumentList } from './DocumentList';
 import { SheetRow } from './SheetRow';
 
@@ -37,7 +37,7 @@ export function FollowedDocumentsRow() {
 
 function FollowedDocuments({ documents }) {
   const navigation = useNavigation();
-  // An unfollowed document stays until the sheet closes, so that a slip can be undone.
+  // An unfollowed document stays until the sheet closes, so that it can be followed again.
   const [listedIds] = useState(() =>
     documents.filter((entry) => entry.isFollowed).map(({ id }) => id),
   );
@@ -46,15 +46,7 @@ function FollowedDocuments({ documents }) {
   );
 
   if (listedDocuments.length === 0) {
-    return (
-      <EmptyState
-        icon="star-outline"
-        title="You follow no documents yet"
-        message="Tap the star beside a document to hear when it is revised."
-        actionLabel="Open the library"
-        onAction={() => navigation.popTo('Tabs', { screen: 'Library' })}
-      />
-    );
+    return <NoFollowsState onOpenLibrary={() => navigation.popTo('Tabs', { screen: 'Library' })} />;
   }
   return (
     <DocumentList
