@@ -7,7 +7,7 @@ from itertools import groupby
 from readback.assistant.composition.outline import Node, Outline, count_words
 
 MIN_COLLAPSED_WORD_COUNT = 25
-"""Shorter text takes no more room than the button that would stand for it."""
+"""A shorter remainder of a list takes no more room than the button that would stand for it."""
 OPEN_END_PATTERN = re.compile(r"(?:[:,—]|\b(?:and|or))$")
 
 
@@ -57,7 +57,10 @@ class Excerpt:
         ordered = sorted(self.nodes, key=lambda node: node.position)
         for is_shown, group in groupby(ordered, key=self.shown_nodes.__contains__):
             run = list(group)
-            is_collapsed = not is_shown and count_words(run) >= MIN_COLLAPSED_WORD_COUNT
+            is_list_remainder = run[0].parent is not None and run[0].parent.block.kind == "paragraph"
+            is_collapsed = not is_shown and not (
+                is_list_remainder and count_words(run) < MIN_COLLAPSED_WORD_COUNT
+            )
             states |= {node.index: is_collapsed for node in run}
         return states
 

@@ -1,5 +1,7 @@
 """The nodes that make a clause grammatically complete: its lead-ins, its items and its enclosing lists."""
 
+from itertools import accumulate
+
 from readback.assistant.composition.outline import Node, Outline, count_words
 from readback.assistant.composition.tables import list_table_parts
 
@@ -21,6 +23,13 @@ def complete_clause(
     for table in [node for node in nodes if node.block.rows]:
         nodes.update(list_table_parts(outline, table))
     return nodes
+
+
+def shorten_section(outline: Outline) -> list[Node]:
+    """Return the section from its start, as far as an answer's list may run, and its last block."""
+    word_counts = accumulate(node.word_count for node in outline.nodes)
+    fitting_count = sum(word_count <= MAX_ANSWER_LIST_WORD_COUNT for word_count in word_counts)
+    return [*outline.nodes[: max(fitting_count, 1)], outline.nodes[-1]]
 
 
 def list_enclosing_items(clause: Node) -> list[Node]:

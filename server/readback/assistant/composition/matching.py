@@ -1,25 +1,23 @@
-"""Finds the clause of a section that answers the question."""
+"""Chooses the clause of a section that a quote is built around."""
 
-import math
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
 
 from readback.assistant.composition.candidates import Candidate
-from readback.assistant.composition.outline import Node
+from readback.assistant.composition.outline import Node, collect_terms, compute_similarity
 from readback.assistant.composition.question_terms import QuestionTerms
-from readback.assistant.composition.tables import mentions_table
+from readback.assistant.composition.scoring import NodeScorer
 from readback.retrieval.contracts import Retrieval
+from readback.retrieval.text import extract_terms
 
-# A log-linear model of which block holds the answer; docs/answers.md gives its accuracy.
-PASSAGE_SHARE_EXPONENT = 1.2
-POSITION_EXPONENT = -0.6
-COVERAGE_WEIGHT = 4.5
-FIGURE_WEIGHT = 1.7
-MAX_COUNTED_WORD_COUNT = 80
-
+MAX_UNFOCUSED_SHARE = 0.4
+"""When no passage has more of its section's share, the question names the subject and no paragraph of it."""
+MAX_SCANNED_NODE_COUNT = 40
 MIN_CLAUSE_PROBABILITY = 0.5
-MAX_FIGURE_NODE_COUNT = 3
-MAX_FIGURE_NODE_WORD_COUNT = 25
+MIN_RIVAL_PROBABILITY = 0.12
+MIN_CASE_SIMILARITY = 0.3
+MAX_FIGURE_ITEM_COUNT = 3
+MAX_FIGURE_ITEM_WORD_COUNT = 25
 
 
 @dataclass(frozen=True)
@@ -30,16 +28,38 @@ class Match:
     """The nodes to highlight: `clause`, or items of it. Empty when none stands out."""
     probabilities: Mapping[Node, float] = field(default_factory=dict)
     """For each node of the retrieved passages, likeliest first."""
+    cases: Sequence[Node] = ()
+    """Items of `clause` that state one subject for different cases, between which the question is silent."""
+    is_whole_section: bool = False
+    """The question only names the section, and `clause` is its first paragraph."""
 
 
-def match_candidate(candidate: Candidate, retrieval: Retrieval, question: QuestionTerms) -> Match:
-    if named_clause := _find_named_clause(candidate, retrieval):
-        return Match(named_clause)
-    probabilities = _estimate_probabilities(candidate, question)
+def match_reference(candidate: Candidate, retrieval: Retrieval) -> Match | None:
+    """Return the named paragraph or its nearest enclosing one, or all of a section that is only named."""
+    if not retrieval.named_reference:
+        return None
+    path = retrieval.named_paragraph
+    # In "GM1 145.A.30(e)", the paragraph is part of the GM's own reference.
+    if path and f"({path[0]})" not in candidate.section.ref.lower():
+        for length in range(len(path), 0, -1):
+            if paragraph := candidate.outline.find_paragraph(path[:length]):
+                return Match(paragraph)
+    return None if retrieval.term_weights else Match(candidate.outline.nodes[0], is_whole_section=True)
+
+
+def match_terms(candidate: Candidate, question: QuestionTerms) -> Match:
+    scorer = NodeScorer(candidate, question)
+    probabilities = scorer.estimate_probabilities()
     if not probabilities:
         return Match((candidate.best_nodes or candidate.outline.nodes)[0])
-    best = next(iter(probabilities))
-    if probabilities[best] >= MIN_CLAUSE_PROBABILITY:
+    best, best_probability = _select_best_node(scorer, probabilities)
+    is_clear = best_probability >= MIN_CLAUSE_PROBABILITY
+    for item in (*best.lead_ins, best):
+        if cases := _find_cases(scorer, item, best):
+            is_general_case = is_clear and best is cases[0] and question.has_figure(best.block.text)
+            if not is_general_case:
+                return Match(item.lead_ins[-1], _find_figure_items(cases, question), probabilities, cases)
+    if is_clear:
         return Match(best, [best], probabilities)
 
     def is_probable(nodes: Sequence[Node]) -> bool:
@@ -47,45 +67,55 @@ def match_candidate(candidate: Candidate, retrieval: Retrieval, question: Questi
 
     enclosing = [node for node in (best, *reversed(best.lead_ins)) if node.block.kind != "heading"]
     clause = next((node for node in enclosing if is_probable(node.list_subtree())), best)
-    figure_nodes = [
-        item
-        for item in clause.children
-        if item.word_count <= MAX_FIGURE_NODE_WORD_COUNT and question.has_figure(item.block.text)
-    ]
-    has_few_figures = len(figure_nodes) <= MAX_FIGURE_NODE_COUNT and is_probable(figure_nodes)
-    return Match(clause, figure_nodes if has_few_figures else [], probabilities)
+    figure_items = _find_figure_items(clause.children, question)
+    return Match(clause, figure_items if is_probable(figure_items) else [], probabilities)
 
 
-def _find_named_clause(candidate: Candidate, retrieval: Retrieval) -> Node | None:
-    """Return the named paragraph or its nearest enclosing one, or the start of a rule that is only named."""
-    outline = candidate.outline
-    # In "GM1 145.A.30(e)", the paragraph belongs to the rule and not to the GM.
-    if candidate.section.ref == retrieval.named_reference:
-        for length in range(len(retrieval.named_paragraph), 0, -1):
-            if paragraph := outline.find_paragraph(retrieval.named_paragraph[:length]):
-                return paragraph
-    if retrieval.named_reference and not retrieval.term_weights:
-        return next((node for node in outline.nodes if node.block.kind != "heading"), None)
-    return None
+def _select_best_node(scorer: NodeScorer, probabilities: Mapping[Node, float]) -> tuple[Node, float]:
+    """Return the likeliest node, unless another states the general case or matches the question better."""
+    best, best_probability = next(iter(probabilities.items()))
+    if general_case := _find_general_case(scorer, best):
+        return general_case, probabilities.get(general_case, 0)
+    for rival, probability in probabilities.items():
+        is_better = probability >= MIN_RIVAL_PROBABILITY and not scorer.matches_as_well(best, rival)
+        if is_better and scorer.matches_as_well(rival, best):
+            return rival, best_probability + probability
+    return best, best_probability
 
 
-def _estimate_probabilities(candidate: Candidate, question: QuestionTerms) -> dict[Node, float]:
-    odds: dict[Node, float] = {}
-    for passage in candidate.passages:
-        relative_share = passage.share / candidate.best_passage.share
-        for node in candidate.list_nodes(passage):
-            if node.block.kind in ("paragraph", "table") and node not in odds:
-                odds[node] = relative_share**PASSAGE_SHARE_EXPONENT * _compute_odds(node, question)
-    total = sum(odds.values())
-    return {node: odds[node] / total for node in sorted(odds, key=odds.__getitem__, reverse=True)}
-
-
-def _compute_odds(node: Node, question: QuestionTerms) -> float:
-    """An item is read together with its lead-ins, so it matches their terms too."""
-    coverage = question.sum_weights(node.terms.union(*(lead_in.terms for lead_in in node.lead_ins)))
-    has_figure = question.has_figure(node.block.text) or bool(
-        question.figure_pattern and mentions_table(node)
+def _find_general_case(scorer: NodeScorer, best: Node) -> Node | None:
+    """If the question names only the subject, return the first paragraph that matches like `best`."""
+    candidate = scorer.candidate
+    if candidate.best_passage.share > MAX_UNFOCUSED_SHARE * candidate.share:
+        return None
+    title_terms = set(extract_terms(candidate.section.title))
+    earlier_nodes = candidate.outline.nodes[: min(best.position, MAX_SCANNED_NODE_COUNT)]
+    paragraphs = (
+        node for node in earlier_nodes if node.block.kind == "paragraph" and node not in best.lead_ins
     )
-    evidence = COVERAGE_WEIGHT * coverage + FIGURE_WEIGHT * has_figure
-    length = 1 + min(node.word_count, MAX_COUNTED_WORD_COUNT)
-    return length * math.pow(1 + node.position, POSITION_EXPONENT) * math.exp(evidence)
+    return next((node for node in paragraphs if scorer.matches_as_well(node, best, title_terms)), None)
+
+
+def _find_cases(scorer: NodeScorer, item: Node, best: Node) -> list[Node]:
+    """Return `item` and its siblings of like wording that match the question as well as `best`, if any."""
+    if (
+        not item.parent
+        or item.parent.block.kind != "paragraph"
+        or item.is_definition
+        or not item.block.marker
+    ):
+        return []
+    item_terms = collect_terms(item.list_subtree())
+    cases = [
+        sibling
+        for sibling in item.parent.children
+        if compute_similarity(item_terms, collect_terms(sibling.list_subtree())) >= MIN_CASE_SIMILARITY
+        and any(scorer.matches_as_well(node, best) for node in sibling.list_subtree())
+    ]
+    return cases if len(cases) > 1 else []
+
+
+def _find_figure_items(items: Sequence[Node], question: QuestionTerms) -> list[Node]:
+    figure_items = [item for item in items if question.has_figure(item.block.text)]
+    is_brief = all(item.word_count <= MAX_FIGURE_ITEM_WORD_COUNT for item in figure_items)
+    return figure_items if is_brief and len(figure_items) <= MAX_FIGURE_ITEM_COUNT else []

@@ -1,7 +1,7 @@
 """The text of a section that applies on one day, as a tree of clauses."""
 
 import re
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable, Sequence, Set
 from dataclasses import dataclass, field
 from datetime import date
 from functools import cached_property
@@ -104,6 +104,15 @@ class Outline:
 
 def count_words(nodes: Iterable[Node]) -> int:
     return sum(node.word_count for node in nodes)
+
+
+def collect_terms(nodes: Iterable[Node]) -> frozenset[str]:
+    return frozenset().union(*(node.terms for node in nodes))
+
+
+def compute_similarity(first_terms: Set[str], second_terms: Set[str]) -> float:
+    """Return the Jaccard index."""
+    return len(first_terms & second_terms) / (len(first_terms | second_terms) or 1)
 
 
 def format_paragraph(node: Node) -> str:

@@ -10,7 +10,7 @@ from readback.assistant.composition.outline import format_paragraph
 from readback.assistant.composition.question_terms import QuestionTerms
 from readback.assistant.composition.quotes import Quote
 from readback.assistant.composition.scopes import describe_scope
-from readback.assistant.composition.tables import select_rows
+from readback.assistant.composition.tables import mentions_table, select_rows
 from readback.assistant.models import Citation
 from readback.assistant.schemas import QuotedBlock
 from readback.library.links import LinkResolver
@@ -61,7 +61,7 @@ def _create_citation(
     return Citation(
         position=position,
         section=section,
-        paragraph=format_paragraph(clause),
+        paragraph="" if quote.match.is_whole_section else format_paragraph(clause),
         page=page,
         book_page=section.revision.book_pages[page - 1],
         block_index=answer_block.index,
@@ -83,7 +83,8 @@ def _highlight_answer(
     quote: Quote, blocks: dict[int, QuotedBlock], question: Question, terms: QuestionTerms
 ) -> None:
     for node in quote.match.answer_nodes:
-        if span := find_answer_span(node.block.text, terms):
+        # A paragraph that points to a table does not hold the answer itself.
+        if not mentions_table(node) and (span := find_answer_span(node.block.text, terms)):
             blocks[node.index].highlights = [span]
     for block in blocks.values():
         if block.rows and not block.is_collapsed:

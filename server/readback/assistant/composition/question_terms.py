@@ -1,5 +1,6 @@
 """What a question looks for in a clause: its weighted terms, and the kind of figure that it asks for."""
 
+import math
 import re
 from collections.abc import Iterable, Mapping
 from dataclasses import dataclass
@@ -23,6 +24,8 @@ FIGURE_PATTERNS_BY_QUESTION = {
     re.compile(r"how many\b", re.IGNORECASE): COUNT_PATTERN,
     questions.QUANTITY_PATTERN: QUANTITY_PATTERN,
 }
+# People ask with the verb where rules use the noun, and the stemmer does not relate the two.
+NOUNS_BY_VERB = {"fly": "flight"}
 
 
 @dataclass(frozen=True)
@@ -32,13 +35,19 @@ class QuestionTerms:
     figure_pattern: re.Pattern[str] | None
 
     def sum_weights(self, terms: Iterable[str]) -> float:
-        return sum(self.weights[term] for term in self.weights.keys() & terms)
+        # Unlike sum, fsum does not depend on the set's order, which differs between processes.
+        return math.fsum(self.weights[term] for term in self.weights.keys() & terms)
 
     def has_figure(self, text: str) -> bool:
         """Whether `text` states a figure of the kind that the question asks for."""
         return self.figure_pattern is not None and self.figure_pattern.search(text) is not None
 
 
-def select_figure_pattern(question_text: str) -> re.Pattern[str] | None:
+def read_question_terms(question_text: str, term_weights: Mapping[str, float]) -> QuestionTerms:
+    noun_weights = {noun: term_weights[verb] for verb, noun in NOUNS_BY_VERB.items() if verb in term_weights}
+    return QuestionTerms(noun_weights | dict(term_weights), _select_figure_pattern(question_text))
+
+
+def _select_figure_pattern(question_text: str) -> re.Pattern[str] | None:
     patterns = FIGURE_PATTERNS_BY_QUESTION.items()
     return next((figure for wording, figure in patterns if wording.search(question_text)), None)

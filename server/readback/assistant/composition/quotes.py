@@ -5,14 +5,14 @@ from dataclasses import dataclass
 
 from readback.assistant.composition.candidates import Candidate
 from readback.assistant.composition.excerpt import Excerpt
-from readback.assistant.composition.lists import MAX_ANSWER_LIST_WORD_COUNT, complete_clause
-from readback.assistant.composition.matching import Match, match_candidate
+from readback.assistant.composition.lists import MAX_ANSWER_LIST_WORD_COUNT, complete_clause, shorten_section
+from readback.assistant.composition.matching import MIN_RIVAL_PROBABILITY, Match, match_reference, match_terms
 from readback.assistant.composition.outline import Node, count_words
 from readback.assistant.composition.qualifiers import Qualifiers, find_qualifiers
 from readback.assistant.composition.question_terms import QuestionTerms
 from readback.assistant.composition.selection import Selection
 from readback.assistant.composition.tables import find_annotated_table, find_referred_tables, list_table_parts
-from readback.assistant.composition.visibility import MIN_RIVAL_PROBABILITY, show_answer
+from readback.assistant.composition.visibility import show_answer
 from readback.retrieval.contracts import Retrieval
 
 MAX_FIRST_SHOWN_WORD_COUNT = 150
@@ -38,11 +38,14 @@ class Quote:
 def build_quotes(
     selections: Sequence[Selection], retrieval: Retrieval, question: QuestionTerms
 ) -> list[Quote]:
+    first, *others = selections
+    first_match = match_reference(first.candidate, retrieval) or match_terms(first.candidate, question)
     quotes = [
-        _start_quote(
-            selection, match_candidate(selection.candidate, retrieval, question), is_first=not position
-        )
-        for position, selection in enumerate(selections)
+        _start_quote(first, first_match, MAX_FIRST_SHOWN_WORD_COUNT),
+        *(
+            _start_quote(other, match_terms(other.candidate, question), MAX_LATER_SHOWN_WORD_COUNT)
+            for other in others
+        ),
     ]
     _add_likely_nodes(quotes)
     for quote in quotes:
@@ -57,13 +60,16 @@ def build_quotes(
     return quotes
 
 
-def _start_quote(selection: Selection, match: Match, *, is_first: bool) -> Quote:
+def _start_quote(selection: Selection, match: Match, max_shown_word_count: int) -> Quote:
     """Select what the clause needs in order to be read correctly, whatever its length."""
     outline = selection.candidate.outline
     qualifiers = find_qualifiers(outline, match.clause, selection.candidate.section.ref)
-    excerpt = Excerpt(outline, MAX_FIRST_SHOWN_WORD_COUNT if is_first else MAX_LATER_SHOWN_WORD_COUNT)
+    excerpt = Excerpt(outline, max_shown_word_count)
     excerpt.add_nodes(complete_clause(outline, match.clause, MAX_ANSWER_LIST_WORD_COUNT))
+    if match.is_whole_section:
+        excerpt.add_nodes(shorten_section(outline))
     for node in (
+        *match.cases,
         *qualifiers.exceptions,
         *qualifiers.variations,
         *qualifiers.premises,

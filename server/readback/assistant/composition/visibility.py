@@ -2,14 +2,12 @@
 
 from readback.assistant.composition.excerpt import Excerpt
 from readback.assistant.composition.lists import list_enclosing_items, list_other_items
-from readback.assistant.composition.matching import Match
+from readback.assistant.composition.matching import MIN_RIVAL_PROBABILITY, Match
 from readback.assistant.composition.outline import Node
 from readback.assistant.composition.qualifiers import Qualifiers
 from readback.assistant.composition.tables import find_referred_tables, list_table_parts
 
-MIN_RIVAL_PROBABILITY = 0.12
-MIN_EARLIER_RIVAL_PROBABILITY = 0.25
-"""A paragraph above the clause delays the answer, so it must be likelier to be shown."""
+MIN_SHOWN_CASE_COUNT = 2
 MAX_SHOWN_EXCEPTION_COUNT = 2
 MAX_SHOWN_TABLE_WORD_COUNT = 400
 
@@ -18,11 +16,21 @@ def show_answer(excerpt: Excerpt, match: Match, qualifiers: Qualifiers) -> None:
     """Show the clause, then what matters next for as long as there is room, then exceptions and tables."""
     clause = match.clause
     excerpt.show_nodes([clause, *match.answer_nodes, *qualifiers.antecedents])
-    _show_likely_nodes(excerpt, match)
-    _show_items(excerpt, clause)
-    for item in list_enclosing_items(clause):
-        if not all(excerpt.show_if_room(other.list_subtree()) for other in list_other_items(item)):
-            break
+    if match.is_whole_section:
+        _show_section_start(excerpt)
+    for case in match.cases[:MIN_SHOWN_CASE_COUNT]:
+        excerpt.show_nodes([case])
+    for case in match.cases[:MIN_SHOWN_CASE_COUNT]:
+        _show_items(excerpt, case)
+    excerpt.show_if_room(clause.list_subtree())
+    rivals = _list_rivals(match)
+    for rival in rivals:
+        excerpt.show_if_room(rival.list_subtree())
+    if not match.cases:
+        _show_items(excerpt, clause)
+    for node in (clause, *rivals):
+        if node in excerpt.shown_nodes:
+            _show_enclosing_lists(excerpt, node)
     for exception in qualifiers.exceptions[:MAX_SHOWN_EXCEPTION_COUNT]:
         excerpt.show_nodes([exception])
         _show_items(excerpt, exception)
@@ -31,12 +39,28 @@ def show_answer(excerpt: Excerpt, match: Match, qualifiers: Qualifiers) -> None:
     _show_tables(excerpt, clause)
 
 
-def _show_likely_nodes(excerpt: Excerpt, match: Match) -> None:
-    excerpt.show_if_room(match.clause.list_subtree())
+def _list_rivals(match: Match) -> list[Node]:
+    """Return the nodes that may well be the answer instead, likeliest first."""
+    clause = match.clause
+    rivals = []
     for node, probability in match.probabilities.items():
-        is_earlier = node.position < match.clause.position and node.parent is not match.clause.parent
-        if probability >= (MIN_EARLIER_RIVAL_PROBABILITY if is_earlier else MIN_RIVAL_PROBABILITY):
-            excerpt.show_if_room(node.list_subtree())
+        is_earlier = node.position < clause.position and node.parent is not clause.parent
+        # A paragraph above a highlighted answer would only delay it.
+        if probability >= MIN_RIVAL_PROBABILITY and not (is_earlier and match.answer_nodes):
+            rivals.append(node)
+    return rivals
+
+
+def _show_section_start(excerpt: Excerpt) -> None:
+    for node in excerpt.outline.nodes:
+        if not excerpt.show_if_room([node]):
+            break
+
+
+def _show_enclosing_lists(excerpt: Excerpt, node: Node) -> None:
+    for item in list_enclosing_items(node):
+        if not all(excerpt.show_if_room(other.list_subtree()) for other in list_other_items(item)):
+            break
 
 
 def _show_items(excerpt: Excerpt, parent: Node) -> None:
