@@ -128,6 +128,30 @@ it('expands a collapsed list on tap', () => {
   expect(screen.getByText('Taxi fuel')).toBeOnTheScreen();
 });
 
+it('starts with the answer, and offers the paragraphs above it at the end', () => {
+  renderBlocks([
+    createBlock({ text: 'Oil must suffice.', isCollapsed: true }),
+    createBlock({ index: 1 }),
+    createBlock({ index: 2, text: 'Taxi fuel', isCollapsed: true }),
+  ]);
+
+  const texts = screen.getAllByText(/Fuel must suffice|more paragraph/);
+
+  expect(texts).toHaveLength(2);
+  expect(texts[1]).toHaveTextContent('Show 2 more paragraphs');
+});
+
+it('names the date of collapsed future text', () => {
+  renderBlocks([
+    createBlock(),
+    createBlock({ index: 1, applicableFrom: '2099-03-27', isCollapsed: true }),
+  ]);
+
+  expect(
+    screen.getByRole('button', { name: 'Show the text that applies from 27 March 2099' }),
+  ).toBeOnTheScreen();
+});
+
 it('opens a linked rule of another document', () => {
   const link = { start: 4, end: 12, documentId: 'document-2', sectionRef: 'ML.A.803' };
   renderBlocks([createBlock({ text: 'See ML.A.803.', links: [link] })]);

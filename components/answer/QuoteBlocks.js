@@ -2,6 +2,7 @@ import { Fragment, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getApplicability, getBaseDepth, hasOmission } from '../../utils/blocks';
+import { formatDate, isFutureDate } from '../../utils/dates';
 import { formatCount } from '../../utils/text';
 import { colors, layout, radii, sizes, spacing } from '../../utils/theme';
 import { BlockView } from '../blocks';
@@ -19,9 +20,21 @@ function groupByCollapse(blocks) {
   return runs;
 }
 
+/** Moves a collapsed opening to the last button, so that a quote starts with its answer. */
+function deferCollapsedOpening(runs) {
+  const [opening, ...rest] = runs;
+  if (!opening.isCollapsed) return runs;
+  const closingEntries = rest.at(-1)?.isCollapsed ? rest.pop().entries : [];
+  return [...rest, { isCollapsed: true, entries: [...opening.entries, ...closingEntries] }];
+}
+
 function describeCollapsedRun(entries) {
-  const tableCount = entries.filter(({ block }) => block.kind === 'table').length;
-  const paragraphCount = entries.length - tableCount;
+  const blocks = entries.map(({ block }) => block);
+  if (blocks.every(({ applicableFrom }) => isFutureDate(applicableFrom))) {
+    return `Show the text that applies from ${formatDate(blocks[0].applicableFrom)}`;
+  }
+  const tableCount = blocks.filter(({ kind }) => kind === 'table').length;
+  const paragraphCount = blocks.filter(({ kind }) => kind !== 'applicability').length - tableCount;
   const parts = [
     paragraphCount > 0 && formatCount(paragraphCount, 'more paragraph'),
     tableCount > 0 && formatCount(tableCount, 'table'),
@@ -33,6 +46,7 @@ function describeCollapsedRun(entries) {
 export function QuoteBlocks({ blocks, onLinkPress, onOpenPage }) {
   const [isExpanded, setIsExpanded] = useState(false);
   const baseDepth = getBaseDepth(blocks);
+  const runs = groupByCollapse(blocks);
 
   function renderEntry({ block, previousBlock }) {
     const isDateRepeated =
@@ -52,7 +66,7 @@ export function QuoteBlocks({ blocks, onLinkPress, onOpenPage }) {
 
   return (
     <View style={styles.blocks}>
-      {groupByCollapse(blocks).map(({ isCollapsed, entries }) =>
+      {(isExpanded ? runs : deferCollapsedOpening(runs)).map(({ isCollapsed, entries }) =>
         isCollapsed && !isExpanded ? (
           <ExpandButton
             key={entries[0].block.index}

@@ -11,17 +11,20 @@ def add_dated_blocks(
 ) -> dict[int, bool]:
     """Return `collapsed_by_index` with the future text of `clause` and the bracket lines that matter."""
     selected = dict(collapsed_by_index) | dict.fromkeys(_list_future_indexes(outline, clause), True)
-    dated_quotes = {}
+    quoted_dates = set()
+    is_previous_collapsed = False
     for index, block in enumerate(outline.blocks):
         dates = (block.applicable_from, block.applicable_until)
         if block.kind != "applicability":
             if index in selected:
-                dated_quotes[dates] = selected[index]
+                quoted_dates.add(dates)
+                is_previous_collapsed = selected[index]
         elif dates == (None, None):
             # The parser found no reach for this line, so it may concern any text of the section.
             selected[index] = False
-        elif dates in dated_quotes and (block.applicable_until or block.is_future(today)):
-            selected[index] = dated_quotes.pop(dates)
+        elif dates in quoted_dates and (block.applicable_until or block.is_future(today)):
+            quoted_dates.remove(dates)
+            selected[index] = is_previous_collapsed
     return dict(sorted(selected.items()))
 
 

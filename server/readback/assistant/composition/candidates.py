@@ -25,8 +25,6 @@ SECTIONS_STATEMENT = (
         joinedload(Section.revision).undefer(Revision.book_pages),
     )
 )
-MIN_SHARE_RATIO = 0.01
-"""Of the first passage's share. A section below it would never be quoted, so it is not loaded."""
 
 
 @dataclass(eq=False)
@@ -78,8 +76,7 @@ def load_candidates(session: Session, passages: Sequence[RetrievedPassage], toda
     """Return one candidate for each section with text to quote, in the order of their best passages."""
     passages_by_section: dict[UUID, list[RetrievedPassage]] = defaultdict(list)
     for passage in passages:
-        if passage.section_id in passages_by_section or passage.share >= MIN_SHARE_RATIO * passages[0].share:
-            passages_by_section[passage.section_id].append(passage)
+        passages_by_section[passage.section_id].append(passage)
     if not passages_by_section:
         return []
     sections = session.scalars(SECTIONS_STATEMENT, {"section_ids": list(passages_by_section)})

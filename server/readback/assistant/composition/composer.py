@@ -9,7 +9,7 @@ from readback.assistant.composition.candidates import load_candidates
 from readback.assistant.composition.presentation import create_citations
 from readback.assistant.composition.question_terms import read_question_terms
 from readback.assistant.composition.quotes import build_quotes
-from readback.assistant.composition.selection import select_quotes
+from readback.assistant.composition.selection import select_quotes, shortlist_passages
 from readback.assistant.models import Citation
 from readback.retrieval.contracts import Question, Retrieval
 from readback.retrieval.service import IndexProvider, retrieve_passages
@@ -38,10 +38,10 @@ class QuoteComposer:
 
 
 def compose_answer(session: Session, question: Question, retrieval: Retrieval) -> ComposedAnswer:
-    candidates = load_candidates(session, retrieval.passages, question.today)
+    terms = read_question_terms(question.text, retrieval.term_weights)
+    candidates = load_candidates(session, shortlist_passages(retrieval.passages, terms), question.today)
     if not candidates:
         return ComposedAnswer(missing_part=retrieval.missing_part)
-    terms = read_question_terms(question.text, retrieval.term_weights)
     selections = select_quotes(candidates, retrieval, terms, set(question.scopes))
     quotes = build_quotes(selections, retrieval, terms)
     is_weak = retrieval.confidence < MIN_FIRM_CONFIDENCE

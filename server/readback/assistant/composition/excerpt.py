@@ -53,7 +53,7 @@ class Excerpt:
 
     def list_collapsed_states(self) -> dict[int, bool]:
         """Return, by block index, whether each selected block is collapsed."""
-        states = {}
+        states: dict[int, bool] = {}
         ordered = sorted(self.nodes, key=lambda node: node.position)
         for is_shown, group in groupby(ordered, key=self.shown_nodes.__contains__):
             run = list(group)

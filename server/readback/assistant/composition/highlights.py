@@ -24,7 +24,6 @@ MIN_SENTENCE_WORD_COUNT = 6
 """A shorter sentence at the start of a paragraph is its title."""
 MAX_SPAN_WORD_COUNT = 45
 MAX_FIGURE_SPAN_WORD_COUNT = 32
-FIGURE_BONUS = 0.4
 LATER_SENTENCE_PENALTY = 0.15
 MAX_HIGHLIGHTED_ROW_COUNT = 2
 MIN_ROW_WEIGHT = 0.2
@@ -78,12 +77,12 @@ def _select_sentence(text: str, question: QuestionTerms) -> Span:
     if len(spans) > 1 and len(text[slice(*spans[0])].split()) < MIN_SENTENCE_WORD_COUNT:
         del spans[0]
 
-    def score_sentence(span: Span) -> float:
+    def rank_sentence(span: Span) -> tuple[bool, float]:
         sentence = text[slice(*span)]
-        score = question.sum_weights(extract_terms(sentence)) + FIGURE_BONUS * question.has_figure(sentence)
-        return score - LATER_SENTENCE_PENALTY * (span != spans[0])
+        penalty = LATER_SENTENCE_PENALTY * (span != spans[0])
+        return question.has_figure(sentence), question.sum_weights(extract_terms(sentence)) - penalty
 
-    return max(spans, key=score_sentence)
+    return max(spans, key=rank_sentence)
 
 
 def _select_phrases(text: str, sentence: Span, question: QuestionTerms) -> Span:

@@ -5,16 +5,19 @@ from collections.abc import Sequence
 from sqlalchemy.orm import Session
 
 from readback.assistant.composition.applicability import add_dated_blocks
+from readback.assistant.composition.candidates import Candidate
 from readback.assistant.composition.highlights import find_answer_rows, find_answer_span
 from readback.assistant.composition.outline import format_paragraph
 from readback.assistant.composition.question_terms import QuestionTerms
 from readback.assistant.composition.quotes import Quote
 from readback.assistant.composition.scopes import describe_scope
-from readback.assistant.composition.tables import mentions_table, select_rows
+from readback.assistant.composition.tables import mentions_table, shorten_table
 from readback.assistant.models import Citation
 from readback.assistant.schemas import QuotedBlock
 from readback.library.links import LinkResolver
 from readback.retrieval.contracts import Question
+
+MAX_WHOLE_TABLE_WORD_COUNT = 300
 
 
 def create_citations(
@@ -53,11 +56,9 @@ def _create_citation(
     if is_highlighted:
         _highlight_answer(quote, blocks, question, terms)
     answer_block = blocks[(quote.match.answer_nodes or [clause])[0].index]
-    row_range = candidate.best_passage.row_range if answer_block.rows else None
+    _shorten_tables(candidate, blocks)
     offsets = [*answer_block.highlighted_rows, *(span.start for span in answer_block.highlights)]
-    page = answer_block.find_page(min(offsets, default=row_range[0] if row_range else 0))
-    if row_range:
-        _shorten_table(answer_block, row_range)
+    page = answer_block.find_page(min(offsets, default=0))
     return Citation(
         position=position,
         section=section,
@@ -91,14 +92,14 @@ def _highlight_answer(
             block.highlighted_rows = find_answer_rows(block, terms, question.text)
 
 
-MAX_WHOLE_TABLE_WORD_COUNT = 300
-
-
-def _shorten_table(table: QuotedBlock, row_range: tuple[int, int]) -> None:
-    if len(table.format_plain_text().split()) <= MAX_WHOLE_TABLE_WORD_COUNT:
-        return
-    start = min([row_range[0], *table.highlighted_rows])
-    end = max([row_range[1], *(row + 1 for row in table.highlighted_rows)])
-    table.rows, shift = select_rows(table, start, end)
-    table.highlighted_rows = [row + shift for row in table.highlighted_rows]
-    table.page, table.page_breaks = table.find_page(start), []
+def _shorten_tables(candidate: Candidate, blocks: dict[int, QuotedBlock]) -> None:
+    """Cut each long table down to its best retrieved rows."""
+    row_ranges = {
+        node: passage.row_range
+        for passage in reversed(candidate.passages)
+        for node in candidate.list_nodes(passage)
+        if passage.row_range and node.block.rows and node.index in blocks
+    }
+    for node, row_range in row_ranges.items():
+        if node.word_count > MAX_WHOLE_TABLE_WORD_COUNT:
+            shorten_table(blocks[node.index], *row_range)

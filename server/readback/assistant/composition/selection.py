@@ -1,17 +1,21 @@
 """Decides which sections an answer quotes."""
 
+from collections import defaultdict
 from collections.abc import Sequence, Set
 from dataclasses import dataclass
+from uuid import UUID
 
 from readback.assistant.composition.candidates import Candidate
 from readback.assistant.composition.outline import compute_similarity
 from readback.assistant.composition.question_terms import QuestionTerms
 from readback.assistant.composition.tables import mentions_table
-from readback.retrieval.contracts import Retrieval
+from readback.retrieval.contracts import Retrieval, RetrievedPassage
 from readback.retrieval.text import extract_terms
 
 MAX_QUOTE_COUNT = 3
 # Each ratio is the ranker's share of a section divided by that of the first quote.
+MIN_COMPLEMENT_RATIO = 0.01
+"""For a parallel rule, and for the AMC or GM that has the figure."""
 MIN_OTHER_RULE_RATIO = 0.07
 MIN_SAME_RULE_RATIO = 0.2
 MIN_EQUAL_RATIO = 0.4
@@ -26,6 +30,27 @@ class Selection:
     is_parallel: bool = False
     is_answer: bool = True
     """False for a section that only may be relevant."""
+
+
+def shortlist_passages(
+    passages: Sequence[RetrievedPassage], question: QuestionTerms
+) -> list[RetrievedPassage]:
+    """Drop the passages of sections that cannot be selected whatever their text, to save loading them."""
+    shares: dict[UUID, float] = defaultdict(float)
+    for passage in passages:
+        shares[passage.section_id] += passage.share
+
+    def get_min_ratio(passage: RetrievedPassage) -> float:
+        is_same_rule = passage.rule_key == passages[0].rule_key
+        if _are_different(passage.scopes, passages[0].scopes) or (is_same_rule and question.figure_pattern):
+            return MIN_COMPLEMENT_RATIO
+        return MIN_SAME_RULE_RATIO if is_same_rule else MIN_OTHER_RULE_RATIO
+
+    return [
+        passage
+        for passage in passages
+        if shares[passage.section_id] >= get_min_ratio(passage) * shares[passages[0].section_id]
+    ]
 
 
 def select_quotes(
@@ -66,8 +91,13 @@ def _is_ruled_out(first: Candidate, other: Candidate, chosen_scopes: Set[str]) -
     return bool(other_scopes and own_scopes & chosen_scopes and not other_scopes & chosen_scopes)
 
 
+def _are_different(first_scopes: Set[str], second_scopes: Set[str]) -> bool:
+    """Whether each has a scope that the other lacks."""
+    return bool(first_scopes - second_scopes and second_scopes - first_scopes)
+
+
 def _is_parallel(first: Candidate, other: Candidate) -> bool:
-    if first.scopes <= other.scopes or other.scopes <= first.scopes:
+    if not _are_different(first.scopes, other.scopes):
         return False
     title_terms = [set(extract_terms(candidate.section.title)) for candidate in (first, other)]
     similarity = max(compute_similarity(*title_terms), compute_similarity(first.terms, other.terms))

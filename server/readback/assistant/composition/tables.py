@@ -4,7 +4,7 @@ import re
 from itertools import takewhile
 
 from readback.assistant.composition.outline import Node, Outline
-from readback.library.blocks import Block
+from readback.assistant.schemas import QuotedBlock
 
 OMISSION_MARK = "[…]"
 TABLE_NAME_PATTERN = re.compile(r"[Tt]able (?:[A-Z]?\d+(?:[-.]\w+)*[A-Za-z]?|[A-Z]\b)")
@@ -48,13 +48,18 @@ def find_annotated_table(outline: Outline, node: Node) -> Node | None:
     return table if table and node in _list_footnotes(outline, table) else None
 
 
-def select_rows(table: Block, start: int, end: int) -> tuple[list[list[str]], int]:
-    """Return the header and rows `start` to `end` with each omission marked, and how far those rows moved."""
+def shorten_table(table: QuotedBlock, start: int, end: int) -> None:
+    """Keep the header, rows `start` to `end` and the highlighted rows, and mark each run that is left out."""
     rows = table.rows or []
-    start = max(start, table.header_row_count)
-    omission = [[OMISSION_MARK, *[""] * (len(rows[0]) - 1)]]
-    head = rows[: table.header_row_count] + (omission if start > table.header_row_count else [])
-    return head + rows[start:end] + (omission if end < len(rows) else []), len(head) - start
+    body_indexes = {*range(max(start, table.header_row_count), end), *table.highlighted_rows}
+    kept_indexes = {*range(table.header_row_count), *body_indexes}
+    # A run that is left out keeps one row, for the mark.
+    indexes = [index for index in range(len(rows)) if {index, index - 1} & {*kept_indexes, -1}]
+    omission = [OMISSION_MARK, *[""] * (len(rows[0]) - 1)]
+    table.page = table.find_page(min(table.highlighted_rows or body_indexes, default=0))
+    table.page_breaks = []
+    table.rows = [rows[index] if index in kept_indexes else omission for index in indexes]
+    table.highlighted_rows = [indexes.index(index) for index in table.highlighted_rows]
 
 
 def _list_footnotes(outline: Outline, table: Node) -> list[Node]:

@@ -31,6 +31,14 @@ def test_only_the_answering_sentence_is_highlighted(quote):
     assert list_highlights(quote("How long is a check valid?", content)) == ["A check is valid for 6 months"]
 
 
+def test_sentence_with_the_figure_beats_one_with_more_terms(quote):
+    content = "A review certificate is issued after an airworthiness review. It is valid for 1 year."
+
+    citation = quote("How long does an airworthiness review certificate last?", content)
+
+    assert list_highlights(citation) == ["It is valid for 1 year"]
+
+
 def test_long_sentence_is_narrowed_without_cutting_an_enumeration(quote):
     phrase = (
         "a pilot needs at least 3 take-offs, approaches and landings on the same type or class of aircraft"
