@@ -9,9 +9,12 @@ from datetime import date
 from pathlib import Path
 
 from readback.retrieval.contracts import Question
+from readback.retrieval.index import Index
 
 DIRECTORY = Path(__file__).parent
 DEVELOPMENT_QUESTIONS_PATH = DIRECTORY / "development_questions.jsonl"
+TRAINING_QUESTIONS_PATH = DIRECTORY / "training_questions.jsonl"
+TEST_QUESTIONS_PATH = DIRECTORY / "test_questions.jsonl"
 FOLLOW_UPS_PATH = DIRECTORY / "follow_ups.tsv"
 # Fixed, so that text which expires later does not change the training result.
 EVALUATION_DATE = date(2027, 1, 1)
@@ -21,12 +24,13 @@ EVALUATION_DATE = date(2027, 1, 1)
 class Case:
     question: str
     origin: str = "model"
-    """`public` for a question reworded from a forum or an FAQ."""
+    """`public` for a question reworded from the forum or FAQ at `source`."""
     expected_refs: Sequence[str] = ()
     """Any one of them is right."""
-    expected_spans: Sequence[str] = ()
+    expected_paragraphs: Sequence[str] = ()
+    """Where the answer stands, in the form of `describe_passage`."""
     book: str | None = None
-    """The file name of the book that answers the question, without its extension."""
+    """How the file name of the book that answers the question starts."""
     previous_question: str | None = None
     negative_type: str | None = None
     """`off_topic`, `near_domain` or `out_of_library` for a question to refuse."""
@@ -45,8 +49,13 @@ class Case:
         patterns = (rf"(?<![\w.]){re.escape(ref)}(?!\w|\.\w)" for ref in self.expected_refs)
         return any(re.search(pattern, heading, re.IGNORECASE) for pattern in patterns)
 
-    def has_expected_span(self, text: str) -> bool:
-        return any(_normalize_text(span) in _normalize_text(text) for span in self.expected_spans)
+
+def describe_passage(index: Index, passage: int) -> str:
+    """Return a label such as `ORO.FTL.210 (b), page 301`, with the page of the Part's own PDF."""
+    section = index.sections.rows[index.passages.sections[passage]]
+    markers = next(iter(index.passages.marker_paths[passage]), ())
+    _, _, page = index.passages.anchors[passage][0]
+    return f"{section.ref} {''.join(f'({marker})' for marker in markers)}".strip() + f", page {page}"
 
 
 def load_cases(path: Path) -> list[Case]:
@@ -59,7 +68,3 @@ def load_follow_ups() -> list[Case]:
             Case(row["question"], previous_question=row["previous_question"])
             for row in csv.DictReader(file, delimiter="\t")
         ]
-
-
-def _normalize_text(text: str) -> str:
-    return " ".join(re.findall(r"[a-z0-9]+", text.lower()))

@@ -1,4 +1,4 @@
-"""Runs labelled questions and held-out search data through the engine, up to the point where weights apply."""
+"""Runs labelled questions and held-out search data through the engine, until the weights would apply."""
 
 import dataclasses
 import random
@@ -7,7 +7,7 @@ from dataclasses import dataclass
 
 import numpy as np
 
-from evaluation.cases import Case
+from evaluation.cases import Case, describe_passage
 from evaluation.libraries import Books, join_books
 from readback.retrieval.arrays import BoolArray
 from readback.retrieval.candidates import Candidates, collect_candidates
@@ -18,7 +18,7 @@ from readback.retrieval.index_builder import build_index
 from readback.retrieval.questions import analyze_question
 
 UNANSWERABLE_FOLD_COUNT = 4
-NEW_SUBJECT_PREFIXES = ("", "", "", "", "", "", "and ", "what about ")
+NEW_SUBJECT_PREFIXES = ("",) * 14 + ("and ", "what about ")
 
 
 @dataclass(frozen=True)
@@ -53,10 +53,9 @@ def collect_case_examples(index: Index, books: Books, cases: Sequence[Case]) -> 
             section for name in books if name.startswith(case.book or "?") for section in books[name]
         ]
         is_in_library = any(case.is_expected_heading(f"{s.ref} {s.title}") for s in book_sections)
-        has_span = np.array(
-            [case.has_expected_span(index.passages.get_text(p)) for p in candidates.passages], bool
-        )
-        examples.append(Example(case, False, candidates, is_in_library, is_expected, is_expected & has_span))
+        labels = [describe_passage(index, passage) for passage in candidates.passages]
+        is_expected_passage = np.array([label in case.expected_paragraphs for label in labels], bool)
+        examples.append(Example(case, False, candidates, is_in_library, is_expected, is_expected_passage))
     return examples
 
 
@@ -101,6 +100,22 @@ def collect_held_out_examples(
                 is_expected_passage,
             )
         )
+    return examples
+
+
+def collect_unqueried_examples(books: Books, data: ExpansionData, cases: Sequence[Case]) -> list[Example]:
+    """Ask `cases` of an index in which every second document has no expansion queries, like a new book."""
+    sections = join_books(books)
+    codes = sorted({section.document.code for section in sections})
+    examples = []
+    for unqueried_codes in (set(codes[0::2]), set(codes[1::2])):
+        queries = [query for query in data.queries if query.document_code not in unqueried_codes]
+        index = build_index(sections, dataclasses.replace(data, queries=queries))
+        examples += [
+            example
+            for example in collect_case_examples(index, books, cases)
+            if not index.rules.query_counts[example.candidates.rules[example.is_expected_rule]].any()
+        ]
     return examples
 
 

@@ -10,6 +10,7 @@ from evaluation.examples import (
     collect_case_examples,
     collect_conversation_examples,
     collect_held_out_examples,
+    collect_unqueried_examples,
 )
 from evaluation.fitting import fit_logistic_regression, fit_ranker
 from evaluation.libraries import Books, select_small_library
@@ -26,11 +27,13 @@ PARTIAL_LIBRARY_QUERY_COUNT = 300
 # Held-out queries are many, but shorter than real questions and labelled with one rule only.
 HELD_OUT_RANKER_WEIGHT = 0.05
 PUBLIC_QUESTION_WEIGHT = 1.5
-HELD_OUT_CALIBRATION_WEIGHT = 0.3
+HELD_OUT_CALIBRATION_WEIGHT = 0.12
 PARTIAL_LIBRARY_WEIGHT = 0.3
+UNQUERIED_RULE_WEIGHT = 0.12
 # These set the operating point: how much a wrong answer costs against a wrong refusal.
-UNANSWERABLE_WEIGHT = 1.5
-OUT_OF_LIBRARY_WEIGHT = 0.6
+UNANSWERABLE_WEIGHT = 1.2
+WHOLE_LIBRARY_ABSENT_WEIGHT = 2.2
+PARTIAL_LIBRARY_ABSENT_WEIGHT = 0.15
 FOLLOW_UP_WEIGHT = 2.0
 
 MATCH_FEATURES = (
@@ -43,6 +46,9 @@ MATCH_FEATURES = (
     "rarest_missing_concept",
     "rule_share",
     "log_word_count",
+    "is_unqueried_rule",
+    "unqueried_rule_coverage",
+    "unqueried_rule_contents",
 )
 REGULATORY_FEATURES = (
     *MATCH_FEATURES,
@@ -52,6 +58,9 @@ REGULATORY_FEATURES = (
     "foreign_word_share",
     "scaled_log_odds",
     "lowest_log_odds",
+    "highest_log_odds",
+    "has_reference_code",
+    "best_rule_embedding",
     "best_unanswerable_cosine",
     "best_query_cosine",
     "best_query_score",
@@ -60,10 +69,14 @@ LIBRARY_FEATURES = (
     *MATCH_FEATURES,
     "absent_rule_lead",
     "loaded_rule_lead",
+    "absent_embedding_lead",
+    "absent_cosine_lead",
     "absent_vote_share",
+    "absent_aircraft_match",
     "names_absent_part",
     "facet_conflict",
     "facet_match",
+    "log_loaded_rule_share",
 )
 CORRECTNESS_FEATURES = (*MATCH_FEATURES, "facet_conflict", "passage_best_query", "unknown_word_share")
 
@@ -71,8 +84,9 @@ CORRECTNESS_FEATURES = (*MATCH_FEATURES, "facet_conflict", "passage_best_query",
 @dataclass(frozen=True)
 class TrainingSet:
     whole_library: list[Example]
-    partial_libraries: dict[str, list[Example]]
-    """Each book alone, and a library as small as the samples."""
+    single_books: list[Example]
+    small_library: list[Example]
+    unqueried_rules: list[Example]
     conversations: list[ConversationExample]
 
 
@@ -83,14 +97,18 @@ def collect_training_set(
     whole_library = collect_case_examples(index, books, cases)
     for fold in range(HELD_OUT_FOLD_COUNT):
         whole_library += collect_held_out_examples(books, data, [], HELD_OUT_QUERY_COUNT, fold)
-    libraries = {name: {name: sections} for name, sections in books.items()}
-    libraries["80 rules"] = select_small_library(books, data.queries)
-    partial_libraries = {
-        name: collect_held_out_examples(library, data, cases, PARTIAL_LIBRARY_QUERY_COUNT, fold)
-        for fold, (name, library) in enumerate(libraries.items())
-    }
+    single_books = [
+        example
+        for fold, name in enumerate(books)
+        for example in collect_held_out_examples(
+            {name: books[name]}, data, cases, PARTIAL_LIBRARY_QUERY_COUNT, fold
+        )
+    ]
+    small_books = select_small_library(books, data.queries)
+    small_library = collect_held_out_examples(small_books, data, cases, PARTIAL_LIBRARY_QUERY_COUNT, fold=0)
+    unqueried_rules = collect_unqueried_examples(books, data, cases)
     conversations = collect_conversation_examples(index, [*cases, *load_follow_ups()])
-    return TrainingSet(whole_library, partial_libraries, conversations)
+    return TrainingSet(whole_library, single_books, small_library, unqueried_rules, conversations)
 
 
 def fit_model(training_set: TrainingSet, excluded_questions: Collection[str] = ()) -> RankingModel:
@@ -98,11 +116,22 @@ def fit_model(training_set: TrainingSet, excluded_questions: Collection[str] = (
         # A named rule is returned whatever the weights say.
         return example.case.question not in excluded_questions and not example.candidates.question.named_rules
 
-    whole_library = list(filter(is_usable, training_set.whole_library))
-    partial = [e for examples in training_set.partial_libraries.values() for e in examples if is_usable(e)]
-    ranked = [example for example in whole_library if example.is_expected_rule.any()]
-    ranker = fit_ranker(ranked, [_get_ranker_weight(example) for example in ranked])
-    weighted = [(example, 1.0) for example in whole_library] + [(e, PARTIAL_LIBRARY_WEIGHT) for e in partial]
+    ranker_examples = [(example, _get_ranker_weight(example)) for example in training_set.whole_library]
+    ranker_examples += [(example, UNQUERIED_RULE_WEIGHT) for example in training_set.unqueried_rules]
+    ranker = fit_ranker(
+        [(e, weight) for e, weight in ranker_examples if is_usable(e) and e.is_expected_rule.any()]
+    )
+    libraries = (
+        (training_set.whole_library, 1.0, WHOLE_LIBRARY_ABSENT_WEIGHT),
+        (training_set.single_books, PARTIAL_LIBRARY_WEIGHT, PARTIAL_LIBRARY_ABSENT_WEIGHT),
+        (training_set.small_library, 1.0, PARTIAL_LIBRARY_ABSENT_WEIGHT),
+        (training_set.unqueried_rules, UNQUERIED_RULE_WEIGHT, 1.0),
+    )
+    weighted = [
+        (example, weight * (1 if example.is_in_library or not example.case.is_regulatory else absent_weight))
+        for examples, weight, absent_weight in libraries
+        for example in filter(is_usable, examples)
+    ]
     conversations = [e for e in training_set.conversations if e.original_question not in excluded_questions]
     is_regulatory, is_in_library, is_correct = _fit_calibration(weighted, ranker)
     return RankingModel(
@@ -126,8 +155,7 @@ def _fit_calibration(examples: Sequence[tuple[Example, float]], ranker: Weights)
             continue
         weight *= HELD_OUT_CALIBRATION_WEIGHT if example.is_held_out else 1
         regulatory.append((ranking.evidence, True, weight))
-        library_weight = weight * (1 if example.is_in_library else OUT_OF_LIBRARY_WEIGHT)
-        library.append((ranking.evidence, example.is_in_library, library_weight))
+        library.append((ranking.evidence, example.is_in_library, weight))
         if example.is_in_library and not example.is_held_out and len(ranking.passages):
             expected_passages = example.candidates.passages[example.is_expected_rule]
             correctness.append((ranking.evidence, ranking.passages[0] in expected_passages, weight))

@@ -6,7 +6,7 @@ import numpy as np
 
 from readback.retrieval.arrays import BoolArray, FloatArray, IntArray
 from readback.retrieval.evidence import compute_library_evidence, compute_word_evidence, find_missing_part
-from readback.retrieval.facets import compare_facets
+from readback.retrieval.facets import score_facets
 from readback.retrieval.features import compute_features
 from readback.retrieval.index import Index
 from readback.retrieval.matching import match_query, select_passages
@@ -58,8 +58,7 @@ def collect_candidates(index: Index, question: AnalyzedQuestion) -> Candidates:
 
 
 def _compute_bonuses(index: Index, question: AnalyzedQuestion, passages: IntArray) -> FloatArray:
-    has_scope, has_other_scope = compare_facets(question.user_facets, index.passages.facets[passages])
-    bonuses: FloatArray = USER_SCOPE_BONUS * has_scope - USER_SCOPE_BONUS * has_other_scope
+    bonuses = USER_SCOPE_BONUS * score_facets(question.user_facets, index.passages.facets[passages])
     if question.hinted_rules:
         bonuses += HINTED_RULE_BONUS * np.isin(index.passages.rules[passages], question.hinted_rules)
     for named_rule in question.named_rules:

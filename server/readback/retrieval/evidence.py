@@ -5,12 +5,12 @@ import math
 import numpy as np
 
 from readback.retrieval.arrays import FloatArray
-from readback.retrieval.facets import check_special_aircraft, compare_facets
+from readback.retrieval.facets import check_special_aircraft, score_facets
 from readback.retrieval.index import Index
 from readback.retrieval.matching import Matches
 from readback.retrieval.questions import AnalyzedQuestion
 
-FACET_WEIGHT = 0.15
+FACET_WEIGHT = 0.12
 NAMED_PART_WEIGHT = 0.5
 
 
@@ -22,7 +22,7 @@ def compute_word_evidence(index: Index, question: AnalyzedQuestion) -> dict[str,
     is_foreign = index.lexicon.term_frequencies[words.content_terms] == 0
     unanswerable_cosines = index.unanswerable_vectors.score_items(query.terms, query.unit_weights)
     return {
-        "log_word_count": math.log(word_count),
+        "log_word_count": math.log(query.concept_count + words.unknown_count or 1),
         "unknown_word_share": words.unknown_count / word_count,
         "has_unknown_word": float(words.unknown_count > 0),
         "corrected_word_share": words.corrected_count / word_count,
@@ -31,7 +31,6 @@ def compute_word_evidence(index: Index, question: AnalyzedQuestion) -> dict[str,
         "lowest_log_odds": float(log_odds.min(initial=0)),
         "highest_log_odds": float(log_odds.max(initial=0)),
         "has_reference_code": float(bool(question.named_parts or question.hinted_rules)),
-        "is_follow_up": float(question.is_follow_up),
         "best_unanswerable_cosine": float(unanswerable_cosines.max(initial=0)),
     }
 
@@ -81,10 +80,9 @@ def find_missing_part(index: Index, question: AnalyzedQuestion, matches: Matches
 
 
 def _score_by_queries(index: Index, question: AnalyzedQuestion, matches: Matches) -> FloatArray:
-    has_facet, has_conflict = compare_facets(question.facets, index.rules.facets)
     part_scales = np.ones(len(index.part_codes))
     part_scales[question.named_parts] += NAMED_PART_WEIGHT
-    scales = part_scales[index.rules.parts] + FACET_WEIGHT * has_facet - FACET_WEIGHT * has_conflict
+    scales = part_scales[index.rules.parts] + FACET_WEIGHT * score_facets(question.facets, index.rules.facets)
     scores: FloatArray = scales * (
         matches.rule_queries
         + matches.rule_embeddings / 2

@@ -8,7 +8,7 @@ from dataclasses import dataclass
 import numpy as np
 
 from readback.accounts.scopes import Scope
-from readback.retrieval.arrays import BoolArray, IntArray
+from readback.retrieval.arrays import BoolArray, FloatArray, IntArray
 from readback.retrieval.expansion_data import DATA_DIRECTORY
 
 NEVER_MATCHING_PATTERN = r"^\b\B"
@@ -84,13 +84,21 @@ def convert_facets_to_scopes(facets: int) -> frozenset[str]:
     return frozenset(scope for scope, bit in SCOPE_BITS.items() if facets & bit)
 
 
-def compare_facets(chosen: int, item_facets: IntArray) -> tuple[BoolArray, BoolArray]:
-    """Return which items share a facet with `chosen`, and which differ from it in some dimension."""
-    has_conflict = np.zeros(len(item_facets), bool)
-    for mask in DIMENSION_MASKS.values():
-        if chosen & mask:
-            has_conflict |= (item_facets & mask > 0) & (item_facets & (chosen & mask) == 0)
-    return item_facets & chosen > 0, has_conflict
+def find_conflicts(chosen: int, item_facets: IntArray) -> dict[str, BoolArray]:
+    """Return, for each dimension in which `chosen` has a facet, the items that have only other facets."""
+    return {
+        dimension: (item_facets & mask > 0) & (item_facets & (chosen & mask) == 0)
+        for dimension, mask in DIMENSION_MASKS.items()
+        if chosen & mask
+    }
+
+
+def score_facets(chosen: int, item_facets: IntArray) -> FloatArray:
+    """Return 1 for each facet that an item shares with `chosen`, less 1 for each conflicting dimension."""
+    scores: FloatArray = np.bitwise_count(item_facets & chosen).astype(float)
+    for has_conflict in find_conflicts(chosen, item_facets).values():
+        scores -= has_conflict
+    return scores
 
 
 def check_special_aircraft(facets: int) -> bool:

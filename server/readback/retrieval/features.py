@@ -4,7 +4,7 @@ import numpy as np
 
 from readback.retrieval.analysis import TermQuery
 from readback.retrieval.arrays import BoolArray, FloatArray, IntArray
-from readback.retrieval.facets import check_unasked_aircraft, compare_facets
+from readback.retrieval.facets import DIMENSION_MASKS, check_unasked_aircraft, find_conflicts
 from readback.retrieval.index import Index
 from readback.retrieval.matching import Matches
 from readback.retrieval.questions import AnalyzedQuestion
@@ -24,6 +24,7 @@ def compute_features(
     concepts = _compare_concepts(index, question, passages)
     passage_embeddings = index.embeddings.passages[passages] @ matches.embedding
     log_passage_counts = np.log(index.rules.passages.offsets[rules + 1] - index.rules.passages.offsets[rules])
+    is_unqueried = index.rules.query_counts[rules] == 0
     return {
         **traits,
         **headings,
@@ -32,6 +33,11 @@ def compute_features(
         "log_rule_query_count": np.log1p(index.rules.query_counts[rules]),
         "log_rule_passage_count": log_passage_counts,
         "log_passage_query_count": np.log1p(index.passages.query_counts[passages]),
+        # A rule without expansion queries has to make its case by its text alone.
+        "is_unqueried_rule": is_unqueried,
+        "unqueried_part_share": is_unqueried * index.rules.unqueried_shares[rules],
+        "unqueried_rule_coverage": is_unqueried * concepts["passage_coverage"],
+        "unqueried_rule_contents": is_unqueried * matches.passage_contents[passages],
         "rule_embedding": matches.rule_embeddings[rules],
         "rule_contents": matches.rule_contents[rules],
         "rule_queries": matches.rule_queries[rules],
@@ -109,12 +115,15 @@ def _compare_headings(index: Index, query: TermQuery, passages: IntArray) -> Fea
 
 def _compare_scopes(index: Index, question: AnalyzedQuestion, passages: IntArray) -> Features:
     facets = index.passages.facets[passages]
-    has_facet, has_conflict = compare_facets(question.facets, facets)
+    conflicts = dict.fromkeys(DIMENSION_MASKS, np.zeros(len(facets), bool)) | find_conflicts(
+        question.facets, facets
+    )
     is_named_part = np.zeros(len(index.part_codes), bool)
     is_named_part[question.named_parts] = True
     return {
-        "facet_match": has_facet,
-        "facet_conflict": has_conflict,
+        **{f"{dimension}_conflict": has_conflict for dimension, has_conflict in conflicts.items()},
+        "facet_conflict": np.any(list(conflicts.values()), axis=0),
+        "facet_match": facets & question.facets > 0,
         "unasked_aircraft": check_unasked_aircraft(question.facets | question.user_facets, facets),
         "is_named_part": is_named_part[index.passages.documents[passages]],
     }

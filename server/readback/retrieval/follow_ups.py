@@ -34,6 +34,7 @@ def compute_follow_up_features(text: str, standalone: Ranking, in_context: Ranki
     alone, inherited = standalone.evidence, in_context.evidence
     return {
         "is_continuation": float(bool(CONTINUATION_PATTERN.match(text))),
+        "is_short_with_cue": float(_is_dependent(text)),
         "has_anaphora": float(_has_anaphora(text)),
         "log_word_count": alone["log_word_count"],
         "unknown_word_share": alone["unknown_word_share"] + alone["foreign_word_share"],

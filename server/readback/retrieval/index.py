@@ -14,7 +14,7 @@ from readback.retrieval.rule_catalog import Rule
 from readback.retrieval.sources import SourceDocument
 from readback.retrieval.tokens import PhraseIndex
 
-FORMAT_VERSION = 3
+FORMAT_VERSION = 4
 """Increase it when a class of the index, or the way that text becomes terms or passages, changes."""
 
 
@@ -92,6 +92,8 @@ class RuleTable:
     is_loaded: BoolArray
     facets: IntArray
     query_counts: IntArray
+    unqueried_shares: FloatArray
+    """The share of the rules in the same Part that have no expansion query."""
     contents: Postings
     queries: Postings
 

@@ -70,17 +70,20 @@ def _build_rule_table(corpus: Corpus, part_codes: list[str]) -> RuleTable:
     by_reference = corpus.library.catalog.build_reference_table()
     part_numbers = {code: number for number, code in enumerate(part_codes)}
     passage_counts = np.bincount(corpus.links.passage_rules, minlength=len(rules))
+    parts = np.array([part_numbers[rule.document_code] for rule in rules], np.int32)
+    query_counts = np.bincount(corpus.links.query_rules, minlength=len(rules))
     return RuleTable(
         rows=rules,
         by_reference=by_reference,
         reference_keys=sorted(by_reference),
-        parts=np.array([part_numbers[rule.document_code] for rule in rules], np.int32),
+        parts=parts,
         passages=RaggedArray(
             compute_offsets(passage_counts), np.argsort(corpus.links.passage_rules, kind="stable")
         ),
         is_loaded=passage_counts > 0,
         facets=np.array([find_reference_facets(*rule) for rule in rules], np.int64),
-        query_counts=np.bincount(corpus.links.query_rules, minlength=len(rules)),
+        query_counts=query_counts,
+        unqueried_shares=np.bincount(parts, query_counts == 0)[parts] / np.bincount(parts)[parts],
         contents=Postings.from_matrix(compute_bm25(corpus.counts.rule_contents, *RULE_CONTENTS_BM25)),
         queries=Postings.from_matrix(compute_bm25(corpus.counts.rule_queries, *RULE_QUERIES_BM25)),
     )

@@ -10,13 +10,17 @@ from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
 from readback.retrieval.arrays import IntArray
-from readback.retrieval.text import STOP_WORDS, extract_terms, normalize_word, split_words
+from readback.retrieval.text import STOP_WORDS, normalize_word, split_words
 from readback.retrieval.tokens import STOP_TERM_COUNT, Tokenizer
 
 ABBREVIATION_PATTERN = re.compile(r" \(([A-Z][A-Za-z]{0,4}[A-Z])s?\)")
 # "SUBPART DG: TRANSPORT OF DANGEROUS GOODS", or a row "AOC | air operator certificate" of a glossary.
 GLOSSARY_PATTERN = re.compile(
     r"^(?:SUBPART )?([A-Z][A-Za-z]{0,4}[A-Z])(?: \| |: | )([A-Za-z -]{6,70})$", re.MULTILINE
+)
+# The books define these as abbreviations, but someone who types one means the word.
+ORDINARY_WORDS = frozenset(
+    "aim air ban cap case cast cop cot dot ear era fan far fast hot led log map pin rat rod sat set star wing".split()  # noqa: SIM905
 )
 LONG_FORM_WINDOW = 100
 MAX_SYNONYM_WORD_COUNT = 5
@@ -113,7 +117,7 @@ def mine_abbreviations(texts: Iterable[str]) -> list[tuple[str, str]]:
     pairs = [
         (abbreviation, counts.most_common(1)[0][0])
         for abbreviation, counts in long_forms.items()
-        if extract_terms(abbreviation)
+        if abbreviation not in STOP_WORDS and abbreviation not in ORDINARY_WORDS
     ]
     return pairs + [(long_form, abbreviation) for abbreviation, long_form in pairs]
 

@@ -6,7 +6,7 @@ import numpy as np
 
 from readback.retrieval.analysis import TermQuery
 from readback.retrieval.arrays import BoolArray, FloatArray, IntArray, compute_group_maxima, select_largest
-from readback.retrieval.facets import compare_facets
+from readback.retrieval.facets import score_facets
 from readback.retrieval.index import Index
 from readback.retrieval.questions import AnalyzedQuestion
 
@@ -17,6 +17,7 @@ TOP_PASSAGE_COUNT = 100
 # A high power lets the few closest expansion queries decide the vote.
 VOTE_EXPONENT = 4
 HINT_BONUS = 0.4
+USER_SCOPE_BONUS = 0.1
 # Keeps a rule's own text among its candidates, however many AMC and GM passages it has.
 BINDING_TEXT_BONUS = 0.15
 
@@ -94,7 +95,7 @@ def _score_rules(
     if question.named_parts:
         scores[np.isin(index.rules.parts, question.named_parts)] += HINT_BONUS
     if question.user_facets:
-        scores += HINT_BONUS * compare_facets(question.user_facets, index.rules.facets)[0] * (scores > 0)
+        scores += USER_SCOPE_BONUS * score_facets(question.user_facets, index.rules.facets) * (scores > 0)
     scores[named_rules] = 0
     return scores * index.rules.is_loaded
 

@@ -1,18 +1,14 @@
 """The text of a passage as the index stores it, and what the passage's blocks say about it."""
 
-import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
 
 from readback.library.blocks import CELL_SEPARATOR, Block
-from readback.retrieval.passages import PassageSpan, split_passages
+from readback.retrieval.passages import DEFINED_TERM_PATTERN, PassageSpan, split_passages
 from readback.retrieval.references import MarkerPath, split_markers
 from readback.retrieval.sources import SourceSection
 
-DEFINED_TERM_PATTERN = re.compile(
-    r"(?:The term |An? )?[‘'“\"](.{2,90}?)[’'”\"](?![\w)]).{0,80}?\b(?:means?|is|are|refers)\b"
-)
 MAX_INLINE_HEADING_LENGTH = 100
 UNLIMITED_APPLICABILITY = (date.min.toordinal(), date.max.toordinal())
 

@@ -14,6 +14,10 @@ MIN_PASSAGE_LENGTH = 160
 MAX_TABLE_LENGTH = 1_500
 """Characters. A table that is longer is split between its rows."""
 OPENING_QUOTES = ("‘", "'", "“", '"')
+DEFINED_TERM_PATTERN = re.compile(
+    r"(?:\(\w+\)|The term |An? )?[‘’'“\"](.{2,90}?)"
+    r"(?:[’'”\"](?![\w)])|(?<=\))(?= means))(?::$|.{0,80}?\b(?:means?|is|are|refers)\b)"
+)
 CAPTION_PATTERN = re.compile(r"(Table|Figure)\b", re.IGNORECASE)
 
 
@@ -91,7 +95,7 @@ def _find_passage_starts(
             is_start = False
         elif block.kind == "table" or index in captions:
             is_start = not previous.text.endswith(":")
-        elif block.kind == "heading" or (block.text.startswith(OPENING_QUOTES) and " mean" in block.text):
+        elif block.kind == "heading" or DEFINED_TERM_PATTERN.match(block.text):
             is_start = True
         elif lead_in and blocks[lead_in[-1]] is previous:
             is_start = False

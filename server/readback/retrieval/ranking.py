@@ -14,7 +14,6 @@ from readback.retrieval.model import RankingModel, Weights, compute_logit
 NAMED_RULE_PROBABILITY = 0.99
 MAX_PASSAGES_PER_SECTION = 4
 MIN_COUNTERPART_PRIORITY = 0.06
-RULE_NORM = 1
 
 
 @dataclass(frozen=True)
@@ -62,9 +61,7 @@ def _compute_priorities(candidates: Candidates, shares: FloatArray) -> FloatArra
         candidates.rules[by_share], return_index=True, return_inverse=True
     )
     priorities = shares.copy()
-    priorities[by_share[first_positions]] = np.bincount(rule_numbers, shares[by_share] ** RULE_NORM) ** (
-        1 / RULE_NORM
-    )
+    priorities[by_share[first_positions]] = np.bincount(rule_numbers, shares[by_share])
     # An answer from an AMC needs the binding text beside it, and the other way round.
     first = priorities.argmax()
     is_counterpart = (candidates.rules == candidates.rules[first]) & (

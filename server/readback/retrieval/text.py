@@ -10,7 +10,7 @@ import Stemmer
 # The single capture group makes `split` return separators and words alternately.
 WORD_PATTERN = re.compile(
     r"""(?=\w)(
-        (?:take[-\s]?offs?\b | (?:pre|non|multi|anti)[-\s][a-z]{2,} | (?:re|de|co|sub)-[a-z]{3,})
+        (?:take[-\s]?offs?\b | (?:pre|non|multi|anti|semi)[-\s][a-z]{2,} | (?:re|de|co|sub)-[a-z]{3,})
         | [^\W\d_][^\W_]*
         | \d{1,3}(?:[ ,\u00a0\u202f]\d{3})+(?!\d)
         | \d+(?:\.\d+)?

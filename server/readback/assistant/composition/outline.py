@@ -7,8 +7,7 @@ from datetime import date
 from functools import cached_property
 
 from readback.library.blocks import Block
-from readback.retrieval.passage_texts import DEFINED_TERM_PATTERN
-from readback.retrieval.passages import find_captions, find_lead_ins
+from readback.retrieval.passages import DEFINED_TERM_PATTERN, find_captions, find_lead_ins
 from readback.retrieval.text import extract_terms
 
 MARKER_LABEL_PATTERN = re.compile(r"[A-Za-z0-9]+(?:\.[A-Za-z0-9]+)*")
