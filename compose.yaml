@@ -34,7 +34,7 @@ services:
 
   worker:
     <<: *readback
-    command: celery --app readback.worker worker --beat
+    command: celery --quiet --app readback.worker worker --beat
     depends_on: *after-migration
     restart: unless-stopped
 

@@ -38,10 +38,10 @@ def render_error(error: ApiError) -> Response:
     return render_error_body(error.status_code, error.body)
 
 
-def render_http_status(status_code: int, headers: Mapping[str, str]) -> Response:
+def render_http_status(status_code: int, message: str, headers: Mapping[str, str]) -> Response:
     """Render an error that the framework raised or sent."""
     status = HTTPStatus(status_code)
-    body = ErrorBody(code=CODES_BY_STATUS.get(status, status.name.lower()), message=f"{status.description}.")
+    body = ErrorBody(code=CODES_BY_STATUS.get(status, status.name.lower()), message=message)
     response = render_error_body(status, body)
     response.headers.update({name: value for name, value in headers.items() if name not in response.headers})
     return response
@@ -83,7 +83,7 @@ class ErrorBodyMiddleware:
 def replace_plain_text_error(status_code: int, headers: Headers) -> Response | None:
     is_plain_text = headers.get("Content-Type", "").startswith("text/plain")
     if status_code >= HTTPStatus.BAD_REQUEST and is_plain_text:
-        return render_http_status(status_code, headers)
+        return render_http_status(status_code, f"{HTTPStatus(status_code).description}.", headers)
     return None
 
 
@@ -99,7 +99,7 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(request: Request, error: HTTPException) -> Response:
-        return render_http_status(error.status_code, error.headers or {})
+        return render_http_status(error.status_code, error.detail, error.headers or {})
 
     @app.exception_handler(OperationalError)
     @app.exception_handler(PoolTimeoutError)

@@ -1,5 +1,6 @@
 """Structured logs, one JSON object a line. They hold no code, token, question or note text."""
 
+import logging
 import re
 import sys
 import time
@@ -9,7 +10,7 @@ import uuid
 import structlog
 from starlette.datastructures import Headers, MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
-from structlog.typing import EventDict, WrappedLogger
+from structlog.typing import EventDict, Processor, WrappedLogger
 
 REQUEST_ID_HEADER = "X-Request-Id"
 REQUEST_ID_PATTERN = re.compile(r"[A-Za-z0-9-]{8,64}")
@@ -42,16 +43,21 @@ def describe_exception(wrapped_logger: WrappedLogger, method_name: str, event: E
 
 
 def configure_logging() -> None:
-    structlog.configure(
-        processors=[
-            structlog.contextvars.merge_contextvars,
-            structlog.processors.add_log_level,
-            structlog.processors.TimeStamper(fmt="iso"),
-            describe_exception,
-            structlog.processors.JSONRenderer(),
-        ],
-        logger_factory=structlog.WriteLoggerFactory(),
+    """Format Readback's events and the warnings of its libraries alike."""
+    processors: list[Processor] = [
+        structlog.contextvars.merge_contextvars,
+        structlog.processors.add_log_level,
+        structlog.processors.TimeStamper(fmt="iso"),
+        describe_exception,
+    ]
+    renderer = structlog.processors.JSONRenderer()
+    structlog.configure(processors=[*processors, renderer], logger_factory=structlog.WriteLoggerFactory())
+    handler = logging.StreamHandler(sys.stdout)
+    handler.setFormatter(
+        structlog.stdlib.ProcessorFormatter(processor=renderer, foreign_pre_chain=processors)
     )
+    logging.basicConfig(handlers=[handler], level=logging.WARNING, force=True)
+    logging.captureWarnings(True)
 
 
 class RequestLogMiddleware:

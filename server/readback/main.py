@@ -30,6 +30,7 @@ def create_production_app() -> FastAPI:
 
 def run_api() -> None:
     settings = ProductionSettings.load_or_exit()
+    configure_logging()
     uvicorn.run(
         "readback.main:create_production_app",
         factory=True,
@@ -38,7 +39,7 @@ def run_api() -> None:
         workers=settings.process_count,
         forwarded_allow_ips=settings.trusted_proxies,
         access_log=False,
-        log_level="warning",
+        log_config=None,
         server_header=False,
         ws_max_size=MAX_WEBSOCKET_MESSAGE_SIZE,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,

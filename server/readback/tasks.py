@@ -6,6 +6,7 @@ from pathlib import Path
 import structlog
 
 from readback.accounts.service import purge_expired_credentials
+from readback.assistant.conversations import purge_empty_conversations
 from readback.assistant.quota import purge_old_charges
 from readback.database import SessionFactory, get_current_time
 from readback.ingestion.easa_client import EasaClient
@@ -68,5 +69,6 @@ def _purge_records(session_factory: SessionFactory) -> None:
     with session_factory.begin() as session:
         purge_expired_credentials(session)
         purge_old_charges(session)
+        purge_empty_conversations(session, now)
         purge_expired_notifications(session, now)
         purge_old_runs(session, now)

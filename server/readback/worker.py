@@ -1,7 +1,7 @@
 """The Celery application: `celery --app readback.worker worker` runs jobs, `... beat` schedules them."""
 
 import structlog
-from celery import Celery
+from celery import Celery, signals
 
 from readback.database import create_database_engine, create_session_factory
 from readback.ingestion.easa_client import EasaClient, EasaSettings
@@ -29,7 +29,6 @@ def create_worker(settings: Settings, easa_settings: EasaSettings, expo_settings
         # A thread per job, so that a long sync delays no notification.
         worker_concurrency=len(Job),
         broker_connection_max_retries=None,
-        worker_redirect_stdouts=False,
         task_ignore_result=True,
         timezone="UTC",
         beat_schedule=BEAT_SCHEDULE,
@@ -50,5 +49,10 @@ def _register_task(celery: Celery, job: Job, context: JobContext) -> None:
                 logger.exception("job_failed")
 
 
-configure_logging()
+@signals.setup_logging.connect
+def replace_celery_logging(**arguments: object) -> None:
+    """Celery leaves logging alone when this signal has a receiver."""
+    configure_logging()
+
+
 app = create_worker(Settings.load_or_exit(), EasaSettings(), ExpoSettings())

@@ -60,6 +60,12 @@ def test_unknown_path_returns_404(client):
     assert describe_error(client.get("/unknown")) == (404, "not_found")
 
 
+def test_unreadable_body_returns_400_with_the_cause(client):
+    response = client.post("/notes", content=b'"\xff"', headers={"Content-Type": "application/json"})
+
+    assert "parsing the body" in response.json()["message"]
+
+
 def test_unexpected_error_returns_500(app, client):
     app.state.user_rate_limit = None
 

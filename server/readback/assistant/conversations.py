@@ -2,8 +2,9 @@
 
 import uuid
 from collections.abc import Sequence
+from datetime import datetime, timedelta
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, delete, select
 from sqlalchemy.orm import Session
 
 from readback.assistant.citations import LOAD_CITATIONS, present_message
@@ -11,6 +12,8 @@ from readback.assistant.models import Conversation, Message
 from readback.assistant.schemas import ConversationOut, ConversationSummary
 from readback.errors import NotFoundError
 from readback.schemas import Pagination
+
+EMPTY_CONVERSATION_RETENTION = timedelta(days=7)
 
 
 def select_conversations(user_id: uuid.UUID) -> Select[Conversation]:
@@ -59,3 +62,9 @@ def present_conversation(session: Session, conversation: Conversation) -> Conver
         **vars(ConversationSummary.model_validate(conversation)),
         messages=[present_message(message) for message in messages],
     )
+
+
+def purge_empty_conversations(session: Session, now: datetime) -> None:
+    """Delete conversations whose first question was refused or never arrived. No list shows them."""
+    cutoff = now - EMPTY_CONVERSATION_RETENTION
+    session.execute(delete(Conversation).where(Conversation.title == "", Conversation.created_at < cutoff))

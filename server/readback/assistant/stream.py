@@ -47,8 +47,11 @@ class AnswerRunner:
             if accepted.question is None:
                 return await self._wait_for_answer(accepted.answer_id)
             return await self._compose_answer(accepted.answer_id, accepted.question)
-        except (SQLAlchemyError, NotFoundError) as error:
-            logger.error("answer_unreadable", error_type=type(error).__name__)
+        except NotFoundError:
+            # The user deleted the conversation.
+            return None
+        except SQLAlchemyError:
+            logger.exception("answer_unreadable", answer_id=str(accepted.answer_id))
             return None
 
     async def _compose_answer(self, answer_id: uuid.UUID, question: Question) -> MessageOut:
@@ -57,6 +60,8 @@ class AnswerRunner:
                 return await run_transaction(
                     self.session_factory, answers.complete_answer, answer_id, question, self.composer
                 )
+        except NotFoundError:
+            raise
         except Exception:
             logger.exception("answer_failed", answer_id=str(answer_id))
             return await run_transaction(self.session_factory, answers.fail_answer, answer_id)

@@ -5,6 +5,7 @@ import pytest
 from sqlalchemy import select, update
 
 from readback.accounts.models import SignInAttempt, SignInCode
+from readback.accounts.schemas import CodeRequest, VerifyRequest
 from readback.database import get_current_time
 
 EMAIL = "pilot@example.org"
@@ -123,3 +124,19 @@ def test_wrong_codes_are_limited_per_ip(anonymous_client):
         verify_code(anonymous_client, WRONG_CODE, f"pilot{index}@example.org")
 
     assert verify_code(anonymous_client, WRONG_CODE).status_code == 429
+
+
+@pytest.mark.parametrize("typed_code", ["123-456", "\u202a123456\u202c", "123456.", "\uff11\uff12\uff13456"])
+def test_pasted_code_is_reduced_to_its_digits(typed_code):
+    assert VerifyRequest(email=EMAIL, code=typed_code).code == "123456"
+
+
+@pytest.mark.parametrize(
+    "typed_email", ["\u202apilot@example.org\u200b", "pilot\uff20example.org", "Pilot <pilot@example.org>"]
+)
+def test_pasted_address_is_reduced_to_the_address(typed_email):
+    assert CodeRequest(email=typed_email).email == EMAIL
+
+
+def test_address_of_a_staging_domain_is_accepted():
+    assert CodeRequest(email="pilot@staging.test").email == "pilot@staging.test"

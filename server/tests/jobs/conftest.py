@@ -10,7 +10,7 @@ from tests.ports import find_free_port
 from tests.processes import ChildProcess
 from tests.waiting import wait_until
 
-WORKER_COMMAND = [sys.executable, "-m", "celery", "--app", "readback.worker", "worker"]
+WORKER_COMMAND = [sys.executable, "-m", "celery", "--quiet", "--app", "readback.worker", "worker"]
 
 
 class RedisServer(ChildProcess):

@@ -4,6 +4,7 @@ from datetime import timedelta
 from sqlalchemy import select
 
 from readback.accounts.models import UserSession
+from readback.assistant.models import Conversation
 from readback.database import get_current_time
 from readback.ingestion.models import IngestionRun
 from readback.jobs import Job
@@ -35,3 +36,12 @@ def test_purge_deletes_only_old_runs(app, session):
     save_row(session, IngestionRun(source="command", name="new.pdf"))
     app.state.job_queue.enqueue(Job.PURGE_RECORDS)
     assert session.scalars(select(IngestionRun.name)).all() == ["new.pdf"]
+
+
+def test_purge_deletes_only_old_conversations_without_a_question(app, session):
+    fields = {"user_id": create_user(session).id, "scopes": []}
+    save_row(session, Conversation(**fields, created_at=LAST_YEAR))
+    asked = save_row(session, Conversation(**fields, created_at=LAST_YEAR, title="What is an FDP?"))
+    new = save_row(session, Conversation(**fields))
+    app.state.job_queue.enqueue(Job.PURGE_RECORDS)
+    assert set(session.scalars(select(Conversation.id))) == {asked.id, new.id}

@@ -28,6 +28,7 @@ class ApiProcess(ChildProcess):
         wait_until(self.is_healthy)
 
     def is_healthy(self):
+        assert self.process.poll() is None, self.read_log()
         try:
             return httpx.get(f"{self.url}/health").is_success
         except httpx.TransportError:

@@ -1,5 +1,6 @@
 import json
 import re
+import socket
 import uuid
 
 from sqlalchemy import text
@@ -55,3 +56,11 @@ def test_unexpected_error_is_logged_without_the_input_that_it_quotes(api, client
 
     assert wait_for_entries(api, response)[0]["error_type"] == "IntegrityError"
     assert PRIVATE_TEXT not in api.read_log()
+
+
+def test_warning_of_a_library_is_logged_as_json(api, client):
+    with socket.create_connection((client.base_url.host, client.base_url.port)) as connection:
+        connection.sendall(b"not HTTP\r\n\r\n")
+        wait_until(lambda: "Invalid HTTP request" in api.read_log())
+
+    assert "warning" in {json.loads(line)["level"] for line in api.read_log().splitlines()}
