@@ -26,9 +26,8 @@ class Table:
     @property
     def is_purple(self) -> bool:
         cells = [cell for row in self.rows for cell in row if not cell.is_white]
-        return 2 * sum(len(cell.text) for cell in cells if cell.is_purple) > sum(
-            len(cell.text) for cell in cells
-        )
+        purple_length = sum(len(cell.text) for cell in cells if cell.is_purple)
+        return purple_length > sum(len(cell.text) for cell in cells) / 2
 
     def extend(self, fragment: TableFragment) -> bool:
         """Append `fragment` if it continues this table on the next page, and return whether it does."""
@@ -55,10 +54,8 @@ class Table:
             header = candidates[:1]
         if header:
             header += list(takewhile(lambda row: _shares_cell(row, candidates[0]), candidates[len(header) :]))
-        if len(header) == 1 < len(candidates) and len(_get_texts(header[0])) == 1 < len(
-            _get_texts(candidates[1])
-        ):
-            # The first row is the table's title.
+        is_title_only = len(header) == 1 and len(_get_texts(header[0])) == 1
+        if is_title_only and len(candidates) > 1 and len(_get_texts(candidates[1])) > 1:
             return 1 + _is_plain_header(candidates[1])
         # A full-width row after the column headings is the title of the first group of rows.
         for index, (row, next_row) in enumerate(pairwise(header), start=1):
