@@ -6,6 +6,7 @@ from dataclasses import dataclass, field
 from sqlalchemy.orm import Session
 
 from readback.assistant.composition.candidates import load_candidates
+from readback.assistant.composition.confidence import is_weak_match
 from readback.assistant.composition.presentation import create_citations
 from readback.assistant.composition.question_terms import read_question_terms
 from readback.assistant.composition.quotes import build_quotes
@@ -13,9 +14,6 @@ from readback.assistant.composition.selection import select_quotes, shortlist_pa
 from readback.assistant.models import Citation
 from readback.retrieval.contracts import Question, Retrieval
 from readback.retrieval.service import IndexProvider, retrieve_passages
-
-MIN_FIRM_CONFIDENCE = 0.75
-"""Below this, an answer is labelled as the closest rule found and gets no highlight."""
 
 
 @dataclass(frozen=True)
@@ -44,5 +42,5 @@ def compose_answer(session: Session, question: Question, retrieval: Retrieval) -
         return ComposedAnswer(missing_part=retrieval.missing_part)
     selections = select_quotes(candidates, retrieval, terms, set(question.scopes))
     quotes = build_quotes(selections, retrieval, terms)
-    is_weak = retrieval.confidence < MIN_FIRM_CONFIDENCE
+    is_weak = is_weak_match(selections, retrieval)
     return ComposedAnswer(create_citations(session, quotes, question, terms, is_weak_match=is_weak), is_weak)

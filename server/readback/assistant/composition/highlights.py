@@ -1,6 +1,7 @@
 """Finds the words or the table rows of a block that answer the question."""
 
 import re
+from collections.abc import Set
 
 from readback.assistant.composition.question_terms import QuestionTerms
 from readback.library.blocks import Block
@@ -50,25 +51,24 @@ def find_answer_span(text: str, question: QuestionTerms) -> TextRange | None:
     return TextRange(start=start, end=start + len(TRAILING_PATTERN.sub("", text[start:end], count=1)))
 
 
-def find_answer_rows(table: Block, question: QuestionTerms, question_text: str) -> list[int]:
-    """Return the few rows that the question singles out, or none."""
-    body = dict(list(enumerate(table.rows or []))[table.header_row_count :])
-    if (minute := _read_clock_time(question_text)) is not None:
+def find_answer_rows(table: Block, subject_terms: Set[str], question: QuestionTerms) -> list[int]:
+    """Return the few rows that the question singles out by other terms than `subject_terms`, or none."""
+    rows = table.rows or []
+    body = dict(list(enumerate(rows))[table.header_row_count :])
+    if (minute := _read_clock_time(question.text)) is not None:
         return [index for index, row in body.items() if _contains_time(row[0], minute)]
-    # A number in the question is rarely the number in a cell: "4 sectors" is not row 4.
-    row_terms = {
-        index: {term for term in extract_terms(" ".join(row)) if not term[0].isdigit()}
-        for index, row in body.items()
-    }
-    header_terms = extract_terms(
-        " ".join(" ".join(row) for row in (table.rows or [])[: table.header_row_count])
-    )
-    weights = {
-        index: question.sum_weights(terms.difference(header_terms)) for index, terms in row_terms.items()
-    }
+    header_text = " ".join(cell for row in rows[: table.header_row_count] for cell in row)
+    ignored_terms = {*subject_terms, *extract_terms(header_text)}
+
+    def weigh_row(row: list[str]) -> float:
+        # A number in the question is rarely the number in a cell: "4 sectors" is not row 4.
+        terms = (term for term in extract_terms(" ".join(row)) if not term[0].isdigit())
+        return question.sum_weights(set(terms) - ignored_terms)
+
+    weights = {index: weigh_row(row) for index, row in body.items()}
     best_weight = max([MIN_ROW_WEIGHT, *weights.values()])
-    rows = [index for index, weight in weights.items() if weight >= best_weight]
-    return rows if len(rows) <= min(MAX_HIGHLIGHTED_ROW_COUNT, len(body) - 1) else []
+    indexes = [index for index, weight in weights.items() if weight >= best_weight]
+    return indexes if len(indexes) <= min(MAX_HIGHLIGHTED_ROW_COUNT, len(body) - 1) else []
 
 
 def _select_sentence(text: str, question: QuestionTerms) -> Span:

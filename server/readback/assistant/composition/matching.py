@@ -12,6 +12,8 @@ from readback.retrieval.text import extract_terms
 
 MAX_UNFOCUSED_SHARE = 0.4
 """When no passage has more of its section's share, the question names the subject and no paragraph of it."""
+MIN_TITLE_WEIGHT = 0.5
+"""Likewise when the title holds this much of the question, and the best block matches nothing else."""
 MAX_SCANNED_NODE_COUNT = 40
 MIN_CLAUSE_PROBABILITY = 0.5
 MIN_RIVAL_PROBABILITY = 0.12
@@ -86,9 +88,14 @@ def _select_best_node(scorer: NodeScorer, probabilities: Mapping[Node, float]) -
 def _find_general_case(scorer: NodeScorer, best: Node) -> Node | None:
     """If the question names only the subject, return the first paragraph that matches like `best`."""
     candidate = scorer.candidate
-    if candidate.best_passage.share > MAX_UNFOCUSED_SHARE * candidate.share:
-        return None
     title_terms = set(extract_terms(candidate.section.title))
+    is_unfocused = candidate.best_passage.share <= MAX_UNFOCUSED_SHARE * candidate.share
+    is_title_only = (
+        scorer.question.sum_weights(title_terms) >= MIN_TITLE_WEIGHT
+        and scorer.find_matched_terms(best) <= title_terms
+    )
+    if not is_unfocused and not is_title_only:
+        return None
     earlier_nodes = candidate.outline.nodes[: min(best.position, MAX_SCANNED_NODE_COUNT)]
     paragraphs = (
         node for node in earlier_nodes if node.block.kind == "paragraph" and node not in best.lead_ins

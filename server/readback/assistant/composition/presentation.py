@@ -7,11 +7,11 @@ from sqlalchemy.orm import Session
 from readback.assistant.composition.applicability import add_dated_blocks
 from readback.assistant.composition.candidates import Candidate
 from readback.assistant.composition.highlights import find_answer_rows, find_answer_span
-from readback.assistant.composition.outline import format_paragraph
+from readback.assistant.composition.outline import collect_terms, format_paragraph
 from readback.assistant.composition.question_terms import QuestionTerms
 from readback.assistant.composition.quotes import Quote
 from readback.assistant.composition.scopes import describe_scope
-from readback.assistant.composition.tables import mentions_table, shorten_table
+from readback.assistant.composition.tables import list_caption, mentions_table, shorten_table
 from readback.assistant.models import Citation
 from readback.assistant.schemas import QuotedBlock
 from readback.library.links import LinkResolver
@@ -54,7 +54,7 @@ def _create_citation(
         for index, is_collapsed in states.items()
     }
     if is_highlighted:
-        _highlight_answer(quote, blocks, question, terms)
+        _highlight_answer(quote, blocks, terms)
     answer_block = blocks[(quote.match.answer_nodes or [clause])[0].index]
     _shorten_tables(candidate, blocks)
     offsets = [*answer_block.highlighted_rows, *(span.start for span in answer_block.highlights)]
@@ -80,16 +80,14 @@ def _describe_quote_scope(quote: Quote) -> str | None:
     return describe_scope(quote.candidate.section, subheadings)
 
 
-def _highlight_answer(
-    quote: Quote, blocks: dict[int, QuotedBlock], question: Question, terms: QuestionTerms
-) -> None:
+def _highlight_answer(quote: Quote, blocks: dict[int, QuotedBlock], terms: QuestionTerms) -> None:
     for node in quote.match.answer_nodes:
         # A paragraph that points to a table does not hold the answer itself.
         if not mentions_table(node) and (span := find_answer_span(node.block.text, terms)):
             blocks[node.index].highlights = [span]
-    for block in blocks.values():
-        if block.rows and not block.is_collapsed:
-            block.highlighted_rows = find_answer_rows(block, terms, question.text)
+    for table in (node for node in quote.excerpt.shown_nodes if node.block.rows):
+        subject_terms = collect_terms([*table.lead_ins, *list_caption(quote.candidate.outline, table)])
+        blocks[table.index].highlighted_rows = find_answer_rows(table.block, subject_terms, terms)
 
 
 def _shorten_tables(candidate: Candidate, blocks: dict[int, QuotedBlock]) -> None:

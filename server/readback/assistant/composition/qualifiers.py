@@ -37,7 +37,7 @@ class Qualifiers:
     premises: Sequence[Node]
     """The clause derogates from them."""
     antecedents: Sequence[Node]
-    """The previous paragraph, when the clause starts with words such as "In that case"."""
+    """The previous paragraph, when the clause or a lead-in starts with words such as "In that case"."""
     mentions: Sequence[Node]
     """Every paragraph that the clause names."""
 
@@ -60,8 +60,6 @@ def find_qualifiers(outline: Outline, clause: Node, section_ref: str) -> Qualifi
             and any(target in own_nodes for target, _ in resolve_references(outline, node, section_ref))
         ]
 
-    siblings = outline.list_siblings(clause)
-    is_continuation = CONTINUATION_PATTERN.match(clause.block.text) is not None
     return Qualifiers(
         exceptions=[
             *_find_contrasts(outline, clause, section_ref),
@@ -72,9 +70,18 @@ def find_qualifiers(outline: Outline, clause: Node, section_ref: str) -> Qualifi
         premises=[
             target for preceding_text, target in references if DEPARTURE_PATTERN.search(preceding_text)
         ],
-        antecedents=siblings[: siblings.index(clause)][-1:] if is_continuation else [],
+        antecedents=_find_antecedents(outline, clause),
         mentions=[target for _, target in references],
     )
+
+
+def _find_antecedents(outline: Outline, clause: Node) -> list[Node]:
+    antecedents = []
+    for node in (*clause.lead_ins, clause):
+        if CONTINUATION_PATTERN.match(node.block.text):
+            siblings = outline.list_siblings(node)
+            antecedents += siblings[: siblings.index(node)][-1:]
+    return antecedents
 
 
 def _find_contrasts(outline: Outline, clause: Node, section_ref: str) -> list[Node]:

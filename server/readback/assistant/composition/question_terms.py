@@ -30,6 +30,7 @@ NOUNS_BY_VERB = {"fly": "flight"}
 
 @dataclass(frozen=True)
 class QuestionTerms:
+    text: str
     weights: Mapping[str, float]
     """The weights of the question's own terms sum to 1; synonyms add to that."""
     figure_pattern: re.Pattern[str] | None
@@ -45,7 +46,9 @@ class QuestionTerms:
 
 def read_question_terms(question_text: str, term_weights: Mapping[str, float]) -> QuestionTerms:
     noun_weights = {noun: term_weights[verb] for verb, noun in NOUNS_BY_VERB.items() if verb in term_weights}
-    return QuestionTerms(noun_weights | dict(term_weights), _select_figure_pattern(question_text))
+    return QuestionTerms(
+        question_text, noun_weights | dict(term_weights), _select_figure_pattern(question_text)
+    )
 
 
 def _select_figure_pattern(question_text: str) -> re.Pattern[str] | None:

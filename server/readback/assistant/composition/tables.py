@@ -9,16 +9,16 @@ from readback.assistant.schemas import QuotedBlock
 OMISSION_MARK = "[…]"
 TABLE_NAME_PATTERN = re.compile(r"[Tt]able (?:[A-Z]?\d+(?:[-.]\w+)*[A-Za-z]?|[A-Z]\b)")
 NEXT_TABLE_PATTERN = re.compile(r"following table|tables? below|below table", re.IGNORECASE)
-FOOTNOTE_PATTERN = re.compile(r"\(?[*†¹²³⁴⁵⁶⁷⁸⁹⁽]|(?:Notes?|NOTES?|NB|Key|Legend)\b")
+FOOTNOTE_PATTERN = re.compile(r"\(?[*†¹²³⁴⁵⁶⁷⁸⁹⁽]|(?:Notes?|NOTES?|NB|Key|Legend)\b|‘?[A-Z]’? (?:means|=)")
 MAX_CAPTION_NODE_COUNT = 3
 
 
 def list_table_parts(outline: Outline, table: Node) -> list[Node]:
     """Return `table` between its caption and its footnotes."""
-    return [*_list_caption(outline, table), table, *_list_footnotes(outline, table)]
+    return [*list_caption(outline, table), table, *_list_footnotes(outline, table)]
 
 
-def _list_caption(outline: Outline, table: Node) -> list[Node]:
+def list_caption(outline: Outline, table: Node) -> list[Node]:
     preceding = outline.nodes[max(table.position - MAX_CAPTION_NODE_COUNT, 0) : table.position]
     unnumbered = list(takewhile(lambda node: not node.block.marker and not node.block.rows, preceding[::-1]))
     while unnumbered and not (unnumbered[-1].is_caption or unnumbered[-1].block.text[-1:].isalnum()):
@@ -74,5 +74,5 @@ def _list_footnotes(outline: Outline, table: Node) -> list[Node]:
 def _read_table_name(outline: Outline, table: Node) -> str | None:
     """The name stands in the caption or in the first cell."""
     first_row = (table.block.rows or [[]])[0]
-    texts = [*(node.block.text for node in _list_caption(outline, table)), *first_row[:1]]
+    texts = [*(node.block.text for node in list_caption(outline, table)), *first_row[:1]]
     return next((match[0].lower() for text in texts if (match := TABLE_NAME_PATTERN.match(text))), None)

@@ -3,12 +3,13 @@
 from readback.assistant.composition.excerpt import Excerpt
 from readback.assistant.composition.lists import list_enclosing_items, list_other_items
 from readback.assistant.composition.matching import MIN_RIVAL_PROBABILITY, Match
-from readback.assistant.composition.outline import Node
+from readback.assistant.composition.outline import Node, count_words
 from readback.assistant.composition.qualifiers import Qualifiers
 from readback.assistant.composition.tables import find_referred_tables, list_table_parts
 
 MIN_SHOWN_CASE_COUNT = 2
 MAX_SHOWN_EXCEPTION_COUNT = 2
+MAX_ALTERNATIVES_WORD_COUNT = 80
 MAX_SHOWN_TABLE_WORD_COUNT = 400
 
 
@@ -23,6 +24,8 @@ def show_answer(excerpt: Excerpt, match: Match, qualifiers: Qualifiers) -> None:
     for case in match.cases[:MIN_SHOWN_CASE_COUNT]:
         _show_items(excerpt, case)
     excerpt.show_if_room(clause.list_subtree())
+    if clause.children and not match.answer_nodes:
+        excerpt.show_if_room(clause.children[0].list_subtree())
     rivals = _list_rivals(match)
     for rival in rivals:
         excerpt.show_if_room(rival.list_subtree())
@@ -31,6 +34,7 @@ def show_answer(excerpt: Excerpt, match: Match, qualifiers: Qualifiers) -> None:
     for node in (clause, *rivals):
         if node in excerpt.shown_nodes:
             _show_enclosing_lists(excerpt, node)
+    _show_alternatives(excerpt, clause)
     for exception in qualifiers.exceptions[:MAX_SHOWN_EXCEPTION_COUNT]:
         excerpt.show_nodes([exception])
         _show_items(excerpt, exception)
@@ -61,6 +65,15 @@ def _show_enclosing_lists(excerpt: Excerpt, node: Node) -> None:
     for item in list_enclosing_items(node):
         if not all(excerpt.show_if_room(other.list_subtree()) for other in list_other_items(item)):
             break
+
+
+def _show_alternatives(excerpt: Excerpt, clause: Node) -> None:
+    """One alternative alone reads as the only way to comply, so a few short others are always shown."""
+    for item in list_enclosing_items(clause):
+        alternatives = [node for other in list_other_items(item) for node in other.list_subtree()]
+        is_choice = any(node.block.text.endswith(" or") for node in item.lead_ins[-1].children)
+        if is_choice and count_words(alternatives) <= MAX_ALTERNATIVES_WORD_COUNT:
+            excerpt.show_nodes(alternatives)
 
 
 def _show_items(excerpt: Excerpt, parent: Node) -> None:

@@ -115,3 +115,13 @@ def test_question_about_the_subject_gets_the_general_case(add_section, compose):
     passages = [build_passage(section, index, share=0.3) for index in (1, 2, 3)]
 
     assert compose("standby limit", *passages).citations[0].paragraph == "(a)"
+
+
+def test_alternative_is_shown_however_long_the_clause(quote):
+    content = f"""
+        (a) To revalidate, the pilot shall:
+          (1) pass a check, {LONG_CONDITION}, {LONG_CONDITION}; or
+          (2) fly 12 hours{f", {LONG_CONDITION}" * 10}.
+    """
+
+    assert list_shown_markers(quote("12 hours", content, 2)) == ["(a)", "(1)", "(2)"]

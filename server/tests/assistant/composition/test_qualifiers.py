@@ -71,3 +71,9 @@ def test_rule_that_the_clause_derogates_from_is_collapsed_above_it(quote):
     content = f"{CLAUSE}\n(b) {filler}\n(c) By way of derogation from point (a), a hotel allows less."
 
     assert list_collapsed_indexes(quote("hotel", content, 2)) == [0]
+
+
+def test_lead_in_that_continues_another_paragraph_is_shown_with_it(quote):
+    content = "(a) The pilot decides.\n(b) In any other case:\n  (1) oxygen is used.\n(c) Logs are kept."
+
+    assert list_shown_markers(quote("oxygen", content, 2)) == ["(a)", "(b)", "(1)"]

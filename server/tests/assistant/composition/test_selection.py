@@ -1,3 +1,5 @@
+from dataclasses import replace
+
 import pytest
 
 from tests.assistant.composition.builders import build_passage, list_highlights, list_refs
@@ -97,3 +99,15 @@ def test_definition_question_gets_one_quote(compose, add_section, other_rule):
 @pytest.mark.parametrize(("confidence", "is_weak_match"), [(0.6, True), (0.9, False)])
 def test_low_confidence_is_labelled_as_a_weak_match(compose, rule, confidence, is_weak_match):
     assert compose("rosters", build_passage(rule), confidence=confidence).is_weak_match == is_weak_match
+
+
+def test_close_rival_rule_makes_the_match_weak(compose, rule, other_rule):
+    assert compose(
+        "rosters", build_passage(rule, share=0.5), build_passage(other_rule, share=0.3)
+    ).is_weak_match
+
+
+def test_close_parallel_rule_leaves_the_match_firm(compose, parallel_passages):
+    first, parallel = parallel_passages
+
+    assert not compose("oxygen", first, replace(parallel, share=first.share)).is_weak_match

@@ -80,3 +80,20 @@ def test_highlight_follows_its_row_in_a_shortened_table(long_table_citation):
 
 def test_page_is_that_of_the_highlighted_row(long_table_citation):
     assert long_table_citation.page == 4
+
+
+def test_subject_of_the_whole_table_highlights_no_row(quote):
+    table = build_table([["", "A", "B"], ["Height", "400", "500"], ["Minimum visibility", "1500", "1600"]])
+
+    assert (
+        get_table(
+            quote("circling minimum", [*parse_blocks("# Table 1: Minimum values"), table], 1)
+        ).highlighted_rows
+        == []
+    )
+
+
+def test_key_to_the_cells_is_shown_with_its_table(quote):
+    blocks = [build_table([["Hours", "State"], ["48", "B"]]), *parse_blocks("‘B’ means acclimatised.")]
+
+    assert list_shown_indexes(quote("state", blocks)) == [0, 1]
