@@ -36,7 +36,7 @@ class QuoteComposer:
 
 
 def compose_answer(session: Session, question: Question, retrieval: Retrieval) -> ComposedAnswer:
-    terms = read_question_terms(question.text, retrieval.term_weights)
+    terms = read_question_terms(question, retrieval)
     candidates = load_candidates(session, shortlist_passages(retrieval.passages, terms), question.today)
     if not candidates:
         return ComposedAnswer(missing_part=retrieval.missing_part)

@@ -26,6 +26,7 @@ MIN_SENTENCE_WORD_COUNT = 6
 MAX_SPAN_WORD_COUNT = 45
 MAX_FIGURE_SPAN_WORD_COUNT = 32
 LATER_SENTENCE_PENALTY = 0.15
+MIN_SENTENCE_MARGIN = 0.1
 MAX_HIGHLIGHTED_ROW_COUNT = 2
 MIN_ROW_WEIGHT = 0.2
 
@@ -33,21 +34,22 @@ Span = tuple[int, int]
 
 
 def find_answer_span(text: str, question: QuestionTerms) -> TextRange | None:
-    """Return the best sentence of `text` or, of a long one, the phrases around the figure that was asked for.
+    """Return the best sentence of `text` or, of a long one, the phrases with the figures that were asked for.
 
-    Return None for a long sentence without a figure, and for one that only introduces a list.
+    Return None when no sentence stands out, when the span is long, and when it only introduces a list.
     """
     span = _select_sentence(text, question)
+    if span is None:
+        return None
     sentence = text[slice(*span)]
     if definiendum := DEFINIENDUM_PATTERN.match(sentence):
         span = (span[0] + definiendum.end(), span[1])
-    word_count = len(text[slice(*span)].split())
-    has_figure = question.has_figure(sentence)
-    if has_figure and word_count > MAX_FIGURE_SPAN_WORD_COUNT and not definiendum:
+    elif question.has_figure(sentence):
         span = _select_phrases(text, span, question)
-    elif word_count > MAX_SPAN_WORD_COUNT or not word_count or (sentence.endswith(":") and not has_figure):
-        return None
     start, end = span
+    is_lead_in = sentence.endswith(":") and not question.has_figure(sentence)
+    if is_lead_in or _count_words(text, start, end) > MAX_SPAN_WORD_COUNT:
+        return None
     return TextRange(start=start, end=start + len(TRAILING_PATTERN.sub("", text[start:end], count=1)))
 
 
@@ -71,38 +73,38 @@ def find_answer_rows(table: Block, subject_terms: Set[str], question: QuestionTe
     return indexes if len(indexes) <= min(MAX_HIGHLIGHTED_ROW_COUNT, len(body) - 1) else []
 
 
-def _select_sentence(text: str, question: QuestionTerms) -> Span:
-    """Later sentences mostly refine the first one, so they need the better match."""
-    spans = [match.span() for match in SENTENCE_PATTERN.finditer(text)] or [(0, 0)]
-    if len(spans) > 1 and len(text[slice(*spans[0])].split()) < MIN_SENTENCE_WORD_COUNT:
+def _select_sentence(text: str, question: QuestionTerms) -> Span | None:
+    """A sentence with the figure wins. Later sentences mostly refine the first, so they need more terms."""
+    spans = [match.span() for match in SENTENCE_PATTERN.finditer(text)]
+    if len(spans) > 1 and _count_words(text, *spans[0]) < MIN_SENTENCE_WORD_COUNT:
         del spans[0]
-
-    def rank_sentence(span: Span) -> tuple[bool, float]:
-        sentence = text[slice(*span)]
-        penalty = LATER_SENTENCE_PENALTY * (span != spans[0])
-        return question.has_figure(sentence), question.sum_weights(extract_terms(sentence)) - penalty
-
-    return max(spans, key=rank_sentence)
+    figure_spans = [span for span in spans if question.has_figure(text[slice(*span)])]
+    scores = {
+        span: question.sum_weights(extract_terms(text[slice(*span)]))
+        - LATER_SENTENCE_PENALTY * (span != spans[0])
+        for span in figure_spans or spans
+    }
+    ranked = sorted(scores, key=scores.__getitem__, reverse=True)
+    is_tied = len(ranked) > 1 and scores[ranked[0]] - scores[ranked[1]] < MIN_SENTENCE_MARGIN
+    return ranked[0] if figure_spans or (ranked and not is_tied) else None
 
 
 def _select_phrases(text: str, sentence: Span, question: QuestionTerms) -> Span:
-    """Return the best phrase with a figure, extended by whole phrases: first those after it."""
+    """Return the phrases from the first figure to the last, extended by whole phrases: first those after."""
     phrases = [match.span() for match in PHRASE_PATTERN.finditer(text, *sentence)]
-    start, end = max(
-        phrases,
-        key=lambda span: (
-            question.has_figure(text[slice(*span)]),
-            question.sum_weights(extract_terms(text[slice(*span)])),
-        ),
-    )
-    for _, later_end in phrases:
-        if later_end > end and len(text[start:later_end].split()) <= MAX_FIGURE_SPAN_WORD_COUNT:
-            end = later_end
-    earlier_starts = (phrase_start for phrase_start, _ in phrases if phrase_start < start)
-    fitting = (
-        offset for offset in earlier_starts if len(text[offset:end].split()) <= MAX_FIGURE_SPAN_WORD_COUNT
-    )
-    return next(fitting, start), end
+    figure_phrases = [span for span in phrases if question.has_figure(text[slice(*span)])] or phrases
+    start, end = figure_phrases[0][0], figure_phrases[-1][1]
+    for _, phrase_end in phrases:
+        if phrase_end > end and _count_words(text, start, phrase_end) <= MAX_FIGURE_SPAN_WORD_COUNT:
+            end = phrase_end
+    for phrase_start, _ in reversed(phrases):
+        if phrase_start < start and _count_words(text, phrase_start, end) <= MAX_FIGURE_SPAN_WORD_COUNT:
+            start = phrase_start
+    return start, end
+
+
+def _count_words(text: str, start: int, end: int) -> int:
+    return len(text[start:end].split())
 
 
 def _read_clock_time(question_text: str) -> int | None:

@@ -7,18 +7,18 @@ from readback.assistant.composition.tables import list_table_parts
 
 MAX_ANSWER_LIST_WORD_COUNT = 700
 """A list that is itself the answer has its later items left out above this length."""
-MAX_ENCLOSING_LIST_WORD_COUNT = 250
-"""A list of which one item is the answer has its farthest items left out above this length."""
+MAX_CONTEXT_LIST_WORD_COUNT = 250
+"""Any other list has the items farthest from the clause left out above this length."""
 ITEM_ENDINGS = (";", " and", " or")
 
 
 def complete_clause(
-    outline: Outline, clause: Node, max_word_count: int = MAX_ENCLOSING_LIST_WORD_COUNT
+    outline: Outline, clause: Node, max_word_count: int = MAX_CONTEXT_LIST_WORD_COUNT
 ) -> set[Node]:
     """Return `clause` with its lead-ins, its items within `max_word_count`, and the lists that enclose it."""
     nodes = {*clause.lead_ins, *_shorten_list(clause, clause, max_word_count)}
     for item in list_enclosing_items(clause):
-        remaining_word_count = MAX_ENCLOSING_LIST_WORD_COUNT - count_words(nodes)
+        remaining_word_count = MAX_CONTEXT_LIST_WORD_COUNT - count_words(nodes)
         nodes.update(_shorten_list(item.lead_ins[-1], item, remaining_word_count))
     for table in [node for node in nodes if node.block.rows]:
         nodes.update(list_table_parts(outline, table))
@@ -45,6 +45,10 @@ def list_other_items(item: Node) -> list[Node]:
     """Return the other items of the list, nearest first."""
     others = (other for other in item.lead_ins[-1].children if other is not item)
     return sorted(others, key=lambda other: abs(other.position - item.position))
+
+
+def is_alternative(node: Node) -> bool:
+    return node.parent is not None and any(item.block.text.endswith(" or") for item in node.parent.children)
 
 
 def _is_list_item(node: Node, parent: Node) -> bool:

@@ -1,9 +1,11 @@
 """Chooses the clause of a section that a quote is built around."""
 
+import re
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
 
 from readback.assistant.composition.candidates import Candidate
+from readback.assistant.composition.lists import is_alternative
 from readback.assistant.composition.outline import Node, collect_terms, compute_similarity
 from readback.assistant.composition.question_terms import QuestionTerms
 from readback.assistant.composition.scoring import NodeScorer
@@ -16,10 +18,15 @@ MIN_TITLE_WEIGHT = 0.5
 """Likewise when the title holds this much of the question, and the best block matches nothing else."""
 MAX_SCANNED_NODE_COUNT = 40
 MIN_CLAUSE_PROBABILITY = 0.5
+MIN_PARTIAL_ANSWER_PROBABILITY = 0.8
+"""To highlight one alternative or a special case, which would then read as the whole rule."""
 MIN_RIVAL_PROBABILITY = 0.12
 MIN_CASE_SIMILARITY = 0.3
 MAX_FIGURE_ITEM_COUNT = 3
 MAX_FIGURE_ITEM_WORD_COUNT = 25
+SPECIAL_CASE_PATTERN = re.compile(
+    r"(?:If|When|In (?:the )?(?:case|event)|However|Notwithstanding|By (?:way of )?derogation)\b"
+)
 
 
 @dataclass(frozen=True)
@@ -34,6 +41,13 @@ class Match:
     """Items of `clause` that state one subject for different cases, between which the question is silent."""
     is_whole_section: bool = False
     """The question only names the section, and `clause` is its first paragraph."""
+
+    @property
+    def rivals(self) -> list[Node]:
+        """The nodes that may well be the answer, likeliest first."""
+        return [
+            node for node, probability in self.probabilities.items() if probability >= MIN_RIVAL_PROBABILITY
+        ]
 
 
 def match_reference(candidate: Candidate, retrieval: Retrieval) -> Match | None:
@@ -62,13 +76,17 @@ def match_terms(candidate: Candidate, question: QuestionTerms) -> Match:
             if not is_general_case:
                 return Match(item.lead_ins[-1], _find_figure_items(cases, question), probabilities, cases)
     if is_clear:
-        return Match(best, [best], probabilities)
+        is_partial = is_alternative(best) or SPECIAL_CASE_PATTERN.match(best.block.text)
+        is_doubtful = is_partial and best_probability < MIN_PARTIAL_ANSWER_PROBABILITY
+        return Match(best, [] if is_doubtful else [best], probabilities)
 
     def is_probable(nodes: Sequence[Node]) -> bool:
         return sum(probabilities.get(node, 0) for node in nodes) >= MIN_CLAUSE_PROBABILITY
 
     enclosing = [node for node in (best, *reversed(best.lead_ins)) if node.block.kind != "heading"]
-    clause = next((node for node in enclosing if is_probable(node.list_subtree())), best)
+    clause = next(
+        (node for node in enclosing if node.is_definition or is_probable(node.list_subtree())), best
+    )
     figure_items = _find_figure_items(clause.children, question)
     return Match(clause, figure_items if is_probable(figure_items) else [], probabilities)
 

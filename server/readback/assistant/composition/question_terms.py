@@ -6,6 +6,7 @@ from collections.abc import Iterable, Mapping
 from dataclasses import dataclass
 
 from readback.retrieval import questions
+from readback.retrieval.contracts import Question, Retrieval
 
 NUMBER = r"(?<![\w.(/-])(?:\d+(?:[ \u00a0,.:]\d+)*|one|two|three|four|five|six|seven|eight|nine|ten|twelve)"
 TIME_UNIT = r"(?:[a-z]+ )?(?:second|minute|hour|day|night|week|month|year)s?\b"
@@ -24,6 +25,8 @@ FIGURE_PATTERNS_BY_QUESTION = {
     re.compile(r"how many\b", re.IGNORECASE): COUNT_PATTERN,
     questions.QUANTITY_PATTERN: QUANTITY_PATTERN,
 }
+# "And at night?" asks for the same kind of figure as the question before it.
+ELLIPSIS_PATTERN = re.compile(r"\W*(?:and|or|what about|how about)\b", re.IGNORECASE)
 # People ask with the verb where rules use the noun, and the stemmer does not relate the two.
 NOUNS_BY_VERB = {"fly": "flight"}
 
@@ -44,11 +47,13 @@ class QuestionTerms:
         return self.figure_pattern is not None and self.figure_pattern.search(text) is not None
 
 
-def read_question_terms(question_text: str, term_weights: Mapping[str, float]) -> QuestionTerms:
-    noun_weights = {noun: term_weights[verb] for verb, noun in NOUNS_BY_VERB.items() if verb in term_weights}
-    return QuestionTerms(
-        question_text, noun_weights | dict(term_weights), _select_figure_pattern(question_text)
-    )
+def read_question_terms(question: Question, retrieval: Retrieval) -> QuestionTerms:
+    weights = dict(retrieval.term_weights)
+    noun_weights = {noun: weights[verb] for verb, noun in NOUNS_BY_VERB.items() if verb in weights}
+    figure_pattern = _select_figure_pattern(question.text)
+    if figure_pattern is None and retrieval.is_follow_up and ELLIPSIS_PATTERN.match(question.text):
+        figure_pattern = _select_figure_pattern(question.previous_texts[-1])
+    return QuestionTerms(question.text, noun_weights | weights, figure_pattern)
 
 
 def _select_figure_pattern(question_text: str) -> re.Pattern[str] | None:

@@ -5,8 +5,13 @@ from dataclasses import dataclass
 
 from readback.assistant.composition.candidates import Candidate
 from readback.assistant.composition.excerpt import Excerpt
-from readback.assistant.composition.lists import MAX_ANSWER_LIST_WORD_COUNT, complete_clause, shorten_section
-from readback.assistant.composition.matching import MIN_RIVAL_PROBABILITY, Match, match_reference, match_terms
+from readback.assistant.composition.lists import (
+    MAX_ANSWER_LIST_WORD_COUNT,
+    MAX_CONTEXT_LIST_WORD_COUNT,
+    complete_clause,
+    shorten_section,
+)
+from readback.assistant.composition.matching import Match, match_reference, match_terms
 from readback.assistant.composition.outline import Node, count_words
 from readback.assistant.composition.qualifiers import Qualifiers, find_qualifiers
 from readback.assistant.composition.question_terms import QuestionTerms
@@ -41,11 +46,8 @@ def build_quotes(
     first, *others = selections
     first_match = match_reference(first.candidate, retrieval) or match_terms(first.candidate, question)
     quotes = [
-        _start_quote(first, first_match, MAX_FIRST_SHOWN_WORD_COUNT),
-        *(
-            _start_quote(other, match_terms(other.candidate, question), MAX_LATER_SHOWN_WORD_COUNT)
-            for other in others
-        ),
+        _start_quote(first, first_match, is_first=True),
+        *(_start_quote(other, match_terms(other.candidate, question), is_first=False) for other in others),
     ]
     _add_likely_nodes(quotes)
     for quote in quotes:
@@ -60,15 +62,17 @@ def build_quotes(
     return quotes
 
 
-def _start_quote(selection: Selection, match: Match, max_shown_word_count: int) -> Quote:
+def _start_quote(selection: Selection, match: Match, *, is_first: bool) -> Quote:
     """Select what the clause needs in order to be read correctly, whatever its length."""
     outline = selection.candidate.outline
     qualifiers = find_qualifiers(outline, match.clause, selection.candidate.section.ref)
-    excerpt = Excerpt(outline, max_shown_word_count)
-    excerpt.add_nodes(complete_clause(outline, match.clause, MAX_ANSWER_LIST_WORD_COUNT))
+    excerpt = Excerpt(outline, MAX_FIRST_SHOWN_WORD_COUNT if is_first else MAX_LATER_SHOWN_WORD_COUNT)
+    max_list_word_count = MAX_ANSWER_LIST_WORD_COUNT if is_first else MAX_CONTEXT_LIST_WORD_COUNT
+    excerpt.add_nodes(complete_clause(outline, match.clause, max_list_word_count))
     if match.is_whole_section:
         excerpt.add_nodes(shorten_section(outline))
     for node in (
+        *(match.rivals if is_first else ()),
         *match.cases,
         *qualifiers.exceptions,
         *qualifiers.variations,
@@ -89,7 +93,7 @@ def _add_likely_nodes(quotes: Sequence[Quote]) -> None:
         (probability * quote.candidate.share, quote, node)
         for quote in quotes
         for node, probability in quote.match.probabilities.items()
-        if probability >= (MIN_RIVAL_PROBABILITY if node.is_definition else MIN_CONTEXT_PROBABILITY)
+        if probability >= MIN_CONTEXT_PROBABILITY and not node.is_definition
     ]
     for _, quote, node in sorted(entries, key=lambda entry: -entry[0]):
         if node not in quote.excerpt.nodes:

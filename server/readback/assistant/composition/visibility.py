@@ -1,8 +1,8 @@
 """Decides which blocks of a quote are shown at once. The others are collapsed."""
 
 from readback.assistant.composition.excerpt import Excerpt
-from readback.assistant.composition.lists import list_enclosing_items, list_other_items
-from readback.assistant.composition.matching import MIN_RIVAL_PROBABILITY, Match
+from readback.assistant.composition.lists import is_alternative, list_enclosing_items, list_other_items
+from readback.assistant.composition.matching import Match
 from readback.assistant.composition.outline import Node, count_words
 from readback.assistant.composition.qualifiers import Qualifiers
 from readback.assistant.composition.tables import find_referred_tables, list_table_parts
@@ -19,14 +19,13 @@ def show_answer(excerpt: Excerpt, match: Match, qualifiers: Qualifiers) -> None:
     excerpt.show_nodes([clause, *match.answer_nodes, *qualifiers.antecedents])
     if match.is_whole_section:
         _show_section_start(excerpt)
-    for case in match.cases[:MIN_SHOWN_CASE_COUNT]:
-        excerpt.show_nodes([case])
+    excerpt.show_nodes(match.cases[:MIN_SHOWN_CASE_COUNT])
     for case in match.cases[:MIN_SHOWN_CASE_COUNT]:
         _show_items(excerpt, case)
     excerpt.show_if_room(clause.list_subtree())
     if clause.children and not match.answer_nodes:
         excerpt.show_if_room(clause.children[0].list_subtree())
-    rivals = _list_rivals(match)
+    rivals = [rival for rival in match.rivals if not _is_delaying(rival, match)]
     for rival in rivals:
         excerpt.show_if_room(rival.list_subtree())
     if not match.cases:
@@ -43,16 +42,10 @@ def show_answer(excerpt: Excerpt, match: Match, qualifiers: Qualifiers) -> None:
     _show_tables(excerpt, clause)
 
 
-def _list_rivals(match: Match) -> list[Node]:
-    """Return the nodes that may well be the answer instead, likeliest first."""
-    clause = match.clause
-    rivals = []
-    for node, probability in match.probabilities.items():
-        is_earlier = node.position < clause.position and node.parent is not clause.parent
-        # A paragraph above a highlighted answer would only delay it.
-        if probability >= MIN_RIVAL_PROBABILITY and not (is_earlier and match.answer_nodes):
-            rivals.append(node)
-    return rivals
+def _is_delaying(rival: Node, match: Match) -> bool:
+    """Whether `rival` would stand above a highlighted answer, outside the answer's own list."""
+    is_above = rival.position < match.clause.position and rival.parent is not match.clause.parent
+    return is_above and bool(match.answer_nodes)
 
 
 def _show_section_start(excerpt: Excerpt) -> None:
@@ -71,8 +64,7 @@ def _show_alternatives(excerpt: Excerpt, clause: Node) -> None:
     """One alternative alone reads as the only way to comply, so a few short others are always shown."""
     for item in list_enclosing_items(clause):
         alternatives = [node for other in list_other_items(item) for node in other.list_subtree()]
-        is_choice = any(node.block.text.endswith(" or") for node in item.lead_ins[-1].children)
-        if is_choice and count_words(alternatives) <= MAX_ALTERNATIVES_WORD_COUNT:
+        if is_alternative(item) and count_words(alternatives) <= MAX_ALTERNATIVES_WORD_COUNT:
             excerpt.show_nodes(alternatives)
 
 

@@ -25,11 +25,11 @@ def add_section(session):
 def compose(session):
     """Return a function that composes an answer from given passages, with equal weights for all terms."""
 
-    def compose(text, *passages, scopes=(), **retrieval_fields):
+    def compose(text, *passages, scopes=(), previous_texts=(), **retrieval_fields):
         terms = extract_terms(text)
         defaults = {"confidence": 0.95, "term_weights": {term: 1 / len(terms) for term in terms}}
         retrieval = Retrieval(passages=passages, **defaults | retrieval_fields)
-        return compose_answer(session, Question(text, [], scopes, TODAY), retrieval)
+        return compose_answer(session, Question(text, previous_texts, scopes, TODAY), retrieval)
 
     return compose
 

@@ -68,3 +68,23 @@ def test_weak_match_has_no_highlight(quote):
     citation = quote("How many hours can I fly in 28 days?", LIMITS_RULE, 0, 6, confidence=0.6)
 
     assert list_highlights(citation) == []
+
+
+def test_elliptic_follow_up_asks_for_the_same_kind_of_figure(quote):
+    content = "Level 5 is the extended level of proficiency. It is valid for 6 years."
+
+    citation = quote(
+        "and level 5?", content, previous_texts=["How long is level 4 valid?"], is_follow_up=True
+    )
+
+    assert list_highlights(citation) == ["It is valid for 6 years"]
+
+
+def test_one_of_two_close_alternatives_is_not_highlighted(quote):
+    content = """
+        (a) An aeroplane is taxied only by a person who:
+          (1) is a qualified pilot; or
+          (2) has been trained by the operator.
+    """
+
+    assert list_highlights(quote("Can a mechanic taxi without a pilot?", content, 1, 3)) == []

@@ -125,3 +125,15 @@ def test_alternative_is_shown_however_long_the_clause(quote):
     """
 
     assert list_shown_markers(quote("12 hours", content, 2)) == ["(a)", "(1)", "(2)"]
+
+
+def test_two_close_definitions_are_quoted_without_the_others(quote):
+    content = """
+        These definitions apply:
+        (1) ‘break’ means a pause within a duty;
+        (2) ‘cruise’ for aeroplanes means level flight;
+        (3) ‘cruise’ for helicopters means forward flight;
+        (4) ‘cruise’ for airships means any flight.
+    """
+
+    assert [block.index for block in quote("cruise", content, 2, 5).blocks] == [0, 2, 3, 4]
