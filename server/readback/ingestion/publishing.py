@@ -20,6 +20,8 @@ from readback.updates.matching import match_sections
 from readback.updates.notifications import queue_notifications
 from readback.updates.section_text import compute_content_hash
 
+ID_NAMESPACE = uuid.UUID("f61b467f-3a2e-410c-ab4c-abafdf4cfded")
+
 
 def publish_book(
     session: Session, book: ParsedBook, edition: Edition, book_path: Path, storage_directory: Path
@@ -27,7 +29,9 @@ def publish_book(
     """Requires the publishing lock. Raises BookError when the library cannot accept the book."""
     _validate_book(session, book)
     validate_storage_directory(session, storage_directory)
-    revision_ids = [uuid.uuid4() for _ in book.parts]
+    revision_ids = [
+        _derive_id(edition.sha256, part.code, part.first_page, part.last_page) for part in book.parts
+    ]
     file_sizes = write_revision_files(book_path, book.parts, revision_ids, storage_directory)
     session.add(edition)
 
@@ -66,6 +70,11 @@ def publish_book(
     notify_library_changed(session)
 
 
+def _derive_id(*identity: object) -> uuid.UUID:
+    """A book that is ingested again after a restore gets the ids that the notes on devices refer to."""
+    return uuid.uuid5(ID_NAMESPACE, "/".join(map(str, identity)))
+
+
 def _validate_book(session: Session, book: ParsedBook) -> None:
     if session.scalar(select(Edition.id).where(Edition.is_sample != book.is_sample).limit(1)):
         book_kind, library_kind = ("sample", "real") if book.is_sample else ("real", "sample")
@@ -93,6 +102,7 @@ def _create_document(
     session: Session, book: ParsedBook, part: ParsedPart, revision_id: uuid.UUID
 ) -> Document:
     document = Document(
+        id=_derive_id(part.code),
         code=part.code,
         title=part.title,
         regulation=part.regulation,
@@ -148,6 +158,7 @@ def _add_sections(
     """Stored keys never change, because notes refer to them: a new section takes a neighbour's key."""
     sections = [
         Section(
+            id=_derive_id(revision.id, position, parsed.ref),
             revision_id=revision.id,
             position=position,
             content_hash=compute_content_hash(parsed.ref, parsed.title, parsed.blocks),
@@ -170,6 +181,6 @@ def _add_sections(
             if adjacent_section.section_key not in used_keys:
                 key_by_section.setdefault(section, adjacent_section.section_key)
     for section in sections:
-        section.section_key = key_by_section.get(section) or uuid.uuid4()
+        section.section_key = key_by_section.get(section, section.id)
     session.add_all(sections)
     session.flush()

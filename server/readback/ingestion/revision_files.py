@@ -1,6 +1,6 @@
 """Writes the PDFs of new revisions, and removes those whose transaction did not commit.
 
-A marker file is created before each PDF, and only marked PDFs are ever removed. A storage
+A marker file is created before each new PDF, and only marked PDFs are ever removed. A storage
 directory that is used with a restored or different database therefore loses no file.
 Writing and removing require the publishing lock.
 """
@@ -39,9 +39,10 @@ def write_revision_files(
     """Return the size of each file."""
     marker_directory = storage_directory / MARKER_DIRECTORY_NAME
     marker_directory.mkdir(parents=True, exist_ok=True)
-    for revision_id in revision_ids:
-        (marker_directory / str(revision_id)).touch()
     output_paths = [get_revision_path(storage_directory, revision_id) for revision_id in revision_ids]
+    for revision_id, path in zip(revision_ids, output_paths, strict=True):
+        if not path.exists():
+            (marker_directory / str(revision_id)).touch()
     _write_files(book_path, parts, output_paths)
     return [path.stat().st_size for path in output_paths]
 

@@ -2,14 +2,15 @@ import errno
 import shutil
 import threading
 from concurrent.futures import ThreadPoolExecutor
+from unittest.mock import Mock
 
 import pytest
-from sqlalchemy import select, text
+from sqlalchemy import delete, select, text
 
 from readback.ingestion import publishing, revision_files, service
 from readback.ingestion.parsing import BookError
 from readback.library.files import get_revision_path
-from readback.library.models import Category, Edition, Revision, Section
+from readback.library.models import Category, Document, Edition, Revision, Section
 from readback.updates.models import Comparison
 from tests.books import build_parsed_section, build_part
 from tests.concurrency import start_blocked_call
@@ -20,6 +21,12 @@ FUEL_TEXT = "The operator should record the fuel on board before each flight and
 
 def list_stored_files(settings):
     return {path for path in settings.storage_dir.rglob("*") if path.is_file()}
+
+
+def delete_library(session):
+    for model in (Section, Revision, Document, Edition):
+        session.execute(delete(model))
+    session.commit()
 
 
 def list_comparisons(session):
@@ -234,3 +241,26 @@ def test_new_book_is_refused_for_a_storage_directory_without_the_library(
     publish_edition("Feb 2025")
     with pytest.raises(BookError, match="STORAGE_DIR"):
         service.ingest_book(write_book("Mar 2026"), session_factory, tmp_path / "other")
+
+
+def test_book_gets_the_same_ids_when_it_is_ingested_again_after_a_restore(write_book, ingest_path, session):
+    path = write_book("Feb 2025")
+    id_statement = select(Revision.document_id, Revision.id, Section.id, Section.section_key).join(Section)
+    ingest_path(path)
+    expected_ids = session.execute(id_statement).all()
+    delete_library(session)
+    ingest_path(path)
+    assert session.execute(id_statement).all() == expected_ids
+
+
+def test_failed_ingestion_keeps_the_file_of_a_later_backup(
+    write_book, ingest_path, session, settings, monkeypatch
+):
+    path = write_book("Feb 2025")
+    ingest_path(path)
+    expected_files = list_stored_files(settings)
+    delete_library(session)
+    monkeypatch.setattr(publishing, "rebuild_index", Mock(side_effect=OSError("Disk full")))
+    with pytest.raises(OSError, match="Disk full"):
+        ingest_path(path)
+    assert list_stored_files(settings) == expected_files
