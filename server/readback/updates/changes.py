@@ -3,11 +3,12 @@
 import re
 from collections.abc import Iterator, Sequence
 
+from readback.library.blocks import Block
 from readback.library.models import Section
 from readback.updates.diff import CONTEXT_WORD_COUNT, build_segments, diff_lines, diff_words
 from readback.updates.matching import match_sections
 from readback.updates.models import ChangeType, SectionChange
-from readback.updates.section_text import Line, split_heading, split_lines
+from readback.updates.section_text import Line, join_keys, split_heading, split_lines, split_words
 
 SUBPART_PATTERN = re.compile(r"subpart\b", re.IGNORECASE)
 
@@ -55,17 +56,22 @@ def _align_sections(
 def _build_change(
     change_type: ChangeType, section: Section, old: Section | None, new: Section | None
 ) -> SectionChange:
-    text_diff = diff_lines(split_lines(old.blocks if old else []), split_lines(new.blocks if new else []))
+    old_blocks, new_blocks = old.blocks if old else [], new.blocks if new else []
+    replacements = _find_applied_replacements(old_blocks, new_blocks)
+    text_diff = diff_lines(
+        split_lines([block for block in old_blocks if block not in replacements]), split_lines(new_blocks)
+    )
     title_diff = []
     if old and new:
         spans = diff_words(split_heading(old.ref, old.title), split_heading(new.ref, new.title))
         title_diff = build_segments(spans, context_word_count=None)
     has_new_heading = change_type != "changed" or bool(title_diff)
     blocks = [line.block for line in text_diff.new_lines]
-    # When EASA drops an "[applicable from …]" line, its date is what the change tells.
-    dated_blocks = blocks or [
+    dropped_date_lines = [
         line.block for line in text_diff.old_lines if new and line.block.kind == "applicability"
     ]
+    # When EASA only drops an "[applicable from …]" line, its date is what the change tells.
+    dated_blocks = [*blocks, *replacements] or dropped_date_lines
     return SectionChange(
         change_type=change_type,
         section=section,
@@ -79,6 +85,22 @@ def _build_change(
         old_text=_format_text(old if has_new_heading else None, text_diff.old_lines),
         new_text=_format_text(new if has_new_heading else None, text_diff.new_lines),
     )
+
+
+def _find_applied_replacements(old_blocks: Sequence[Block], new_blocks: Sequence[Block]) -> list[Block]:
+    """Return the future text that the old edition printed beside text which has since expired.
+
+    Left in the comparison, it would equal the new text, and the expired text would read as deleted.
+    """
+    expiry_dates = {block.applicable_until for block in old_blocks if block.applicable_until}
+    if expiry_dates <= {block.applicable_until for block in new_blocks}:
+        return []
+    undated_keys = {_get_text_key(block) for block in new_blocks if block.applicable_from is None}
+    return [block for block in old_blocks if block.applicable_from and _get_text_key(block) in undated_keys]
+
+
+def _get_text_key(block: Block) -> str:
+    return join_keys(split_words(block.format_plain_text()))
 
 
 def _find_subpart(path: Sequence[str]) -> str | None:

@@ -115,7 +115,8 @@ def truncate_segments(segments: Sequence[DiffSegment], max_length: int) -> list[
 def _truncate_text(text: str, max_length: int) -> str:
     if len(text) <= max_length:
         return text
-    return f"{text[:max_length].rsplit(maxsplit=1)[0]}{ELLIPSIS} "
+    separator = "\n" if text.endswith("\n") else " "
+    return f"{text[:max_length].rsplit(maxsplit=1)[0]}{ELLIPSIS}{separator}"
 
 
 def _collect_words(lines: Sequence[Line]) -> list[Word]:

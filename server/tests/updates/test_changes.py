@@ -5,6 +5,7 @@ import pytest
 from readback.library.blocks import Block
 from readback.updates.changes import compute_changes
 from readback.updates.comparisons import summarize_changes
+from readback.updates.diff import DiffSegment, truncate_segments
 from tests.books import build_section
 
 DATE_LINE = Block(
@@ -165,6 +166,19 @@ def test_change_describes_the_paragraph_that_differs():
 
 def test_dropped_date_line_gives_the_change_its_date():
     assert compute_change([FUEL_TEXT, DATE_LINE], [FUEL_TEXT]).applicable_from == DATE_LINE.applicable_from
+
+
+def test_text_that_came_into_force_is_compared_with_the_text_that_it_replaces():
+    expiring = Block(text="Rest for 10 hours.", page=1, applicable_until=date(2025, 4, 30))
+    future = Block(text="Rest for 12 hours.", page=1, applicable_from=DATE_LINE.applicable_from)
+    change = compute_change([expiring, future], [future.text])
+    assert list_edits(change.diff) == [("removed", "10"), ("added", "12")]
+    assert change.applicable_from == future.applicable_from
+
+
+def test_truncated_segment_keeps_its_line_break():
+    segments = truncate_segments([DiffSegment(type="removed", text=f"{FUEL_TEXT}\n")], max_length=40)
+    assert segments[0].text.endswith("…\n")
 
 
 def test_summary_sets_dropped_date_lines_apart():
