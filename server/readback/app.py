@@ -20,6 +20,7 @@ from readback.accounts.router import router as accounts_router
 from readback.assistant.composition import AnswerComposer, QuoteComposer
 from readback.assistant.router import router as assistant_router
 from readback.assistant.stream import AnswerRunner
+from readback.cache_headers import NoStoreMiddleware
 from readback.database import create_database_engine, create_session_factory
 from readback.error_handlers import ErrorBodyMiddleware, register_error_handlers
 from readback.errors import (
@@ -141,6 +142,7 @@ def add_middlewares(app: FastAPI, settings: ApiSettings) -> None:
     )
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_SIZE)
     app.add_middleware(ErrorBodyMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(
         CORSMiddleware,
         allow_origins=settings.cors_origins,

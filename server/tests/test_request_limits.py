@@ -57,6 +57,10 @@ def test_request_rate_is_limited_per_user(app, client, create_client):
     assert (client.get("/me").status_code, create_client().get("/me").status_code) == (429, 200)
 
 
+def test_reply_with_user_data_is_not_cached(client):
+    assert client.get("/notes").headers["Cache-Control"] == "no-store"
+
+
 def test_cors_allows_no_origin_by_default(client):
     response = client.get("/me", headers={"Origin": "https://other.example"})
 
