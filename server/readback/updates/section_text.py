@@ -9,7 +9,7 @@ import re
 import unicodedata
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
-from itertools import islice, pairwise
+from itertools import islice
 from typing import NamedTuple
 
 from readback.library.blocks import CELL_SEPARATOR, Block
@@ -22,7 +22,7 @@ CHARACTER_MAP = str.maketrans(
     | dict.fromkeys("\u00ad\u200b\ufeff ", "")
 )
 # A dash before a digit is kept: it is a minus sign or part of a range.
-INSIGNIFICANT_DASH_PATTERN = re.compile(r"-(?!\d)(?=.)")
+INSIGNIFICANT_DASH_PATTERN = re.compile(r"-(?!\n*\d)")
 
 
 class Word(NamedTuple):
@@ -44,6 +44,12 @@ class Line:
         return " ".join(word.text for word in self.words)
 
 
+def compute_keys(word_texts: Sequence[str]) -> list[str]:
+    # The words are normalised together, since the next word decides whether a dash precedes a digit.
+    joined_text = unicodedata.normalize("NFKC", "\n".join(word_texts)).translate(CHARACTER_MAP)
+    return INSIGNIFICANT_DASH_PATTERN.sub("", joined_text).split("\n") if word_texts else []
+
+
 def split_words(*line_texts: str) -> list[Word]:
     """Return the words of consecutive lines."""
     tokens = [
@@ -51,12 +57,7 @@ def split_words(*line_texts: str) -> list[Word]:
         for texts in map(str.split, line_texts)
         for index, text in enumerate(texts, start=1)
     ]
-    forms = [unicodedata.normalize("NFKC", text).translate(CHARACTER_MAP) for text, _ in tokens]
-    # The first character of the next word decides whether a trailing dash precedes a digit.
-    keys = [
-        INSIGNIFICANT_DASH_PATTERN.sub("", form + (next_form or " ")[0])[:-1]
-        for form, next_form in pairwise([*forms, ""])
-    ]
+    keys = compute_keys([text for text, _ in tokens])
     return [Word(text, key, ends_line) for (text, ends_line), key in zip(tokens, keys, strict=True)]
 
 
@@ -75,7 +76,8 @@ def join_keys(words: Sequence[Word]) -> str:
 
 
 def compute_content_hash(ref: str, title: str, blocks: Sequence[Block]) -> str:
-    body = "".join(join_keys(line.words) for line in split_lines(blocks))
+    word_texts = [word for block in blocks for text, _ in _format_lines(block) for word in text.split()]
+    body = "".join(compute_keys(word_texts))
     return hashlib.sha256(f"{join_keys(split_heading(ref, title))}\n{body}".encode()).hexdigest()
 
 
