@@ -15,6 +15,8 @@ UNKNOWN_TERM = -1
 SYNONYM_WEIGHT = 0.5
 MAX_CONCEPT_COUNT = 40
 MAX_CORRECTION_COUNT = 6
+ROUNDING_TOLERANCE = 0.001
+"""For comparing a sum of shares with 1."""
 
 
 @dataclass(frozen=True)

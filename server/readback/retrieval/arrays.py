@@ -20,6 +20,11 @@ def compute_offsets(lengths: Sequence[int] | IntArray | BoolArray) -> IntArray:
     return np.concatenate([[0], np.cumsum(lengths, dtype=np.int64)])
 
 
+def narrow_integers(values: IntArray) -> IntArray:
+    """Return non-negative `values` in the smallest type that holds them. Not for arithmetic."""
+    return values.astype(np.min_scalar_type(values.max(initial=0)))
+
+
 def expand_ranges(starts: IntArray, ends: IntArray) -> tuple[IntArray, IntArray]:
     """Return every index of the ranges `starts[i]:ends[i]`, and the `i` that each belongs to."""
     lengths = ends - starts

@@ -5,8 +5,13 @@ from dataclasses import dataclass
 import numpy as np
 
 from readback.retrieval.arrays import BoolArray, FloatArray, IntArray
-from readback.retrieval.evidence import compute_library_evidence, compute_word_evidence, find_missing_part
-from readback.retrieval.facets import score_facets
+from readback.retrieval.evidence import (
+    compute_library_evidence,
+    compute_word_evidence,
+    find_missing_part,
+    score_by_queries,
+)
+from readback.retrieval.facets import SCOPE_MASK, find_conflicts
 from readback.retrieval.features import compute_features
 from readback.retrieval.index import Index
 from readback.retrieval.matching import match_query, select_passages
@@ -14,7 +19,9 @@ from readback.retrieval.named_rules import NamedRule, find_named_paragraph, rank
 from readback.retrieval.questions import AnalyzedQuestion
 
 # These bonuses are added to the ranker's score, in which 1 multiplies a passage's odds by e.
-USER_SCOPE_BONUS = 1.0
+USER_SCOPE_BONUS = 0.7
+USER_SCOPE_PENALTY = 3.5
+CHOSEN_SCOPE_PENALTY = 0.7
 HINTED_RULE_BONUS = 6.0
 NAMED_RULE_BONUS = 40.0
 NAMED_SECTION_BONUS = 10.0
@@ -33,7 +40,7 @@ class Candidates:
     features: FloatArray
     """One row for each feature and one column for each passage."""
     bonuses: FloatArray
-    """For what the user said outright: a reference, or a scope in Settings."""
+    """For what the user said outright: a reference or a scope."""
     evidence: dict[str, float]
     missing_part: str | None
     """The Part to name if the library turns out not to answer the question."""
@@ -43,6 +50,7 @@ def collect_candidates(index: Index, question: AnalyzedQuestion) -> Candidates:
     matches = match_query(index, question.query)
     passages = select_passages(index, question, matches)
     features = compute_features(index, question, matches, passages)
+    query_scores = score_by_queries(index, question, matches)
     return Candidates(
         question=question,
         passages=passages,
@@ -52,17 +60,28 @@ def collect_candidates(index: Index, question: AnalyzedQuestion) -> Candidates:
         feature_names=list(features),
         features=np.array(list(features.values()), np.float32),
         bonuses=_compute_bonuses(index, question, passages),
-        evidence=compute_word_evidence(index, question) | compute_library_evidence(index, question, matches),
-        missing_part=find_missing_part(index, question, matches),
+        evidence=compute_word_evidence(index, question)
+        | compute_library_evidence(index, question, matches, query_scores),
+        missing_part=find_missing_part(index, question, query_scores),
     )
 
 
 def _compute_bonuses(index: Index, question: AnalyzedQuestion, passages: IntArray) -> FloatArray:
-    bonuses = USER_SCOPE_BONUS * score_facets(question.user_facets, index.passages.facets[passages])
+    bonuses = _compute_scope_bonuses(question, index.passages.facets[passages])
     if question.hinted_rules:
         bonuses += HINTED_RULE_BONUS * np.isin(index.passages.rules[passages], question.hinted_rules)
     for named_rule in question.named_rules:
         bonuses = np.maximum(bonuses, _compute_reference_bonuses(index, question, named_rule, passages))
+    return bonuses
+
+
+def _compute_scope_bonuses(question: AnalyzedQuestion, facets: IntArray) -> FloatArray:
+    """Mostly penalties: a bonus would also lift a user's own Part above rules that bind everyone."""
+    bonuses: FloatArray = USER_SCOPE_BONUS * (facets & question.user_facets > 0)
+    for has_conflict in find_conflicts(question.user_facets, facets).values():
+        bonuses -= USER_SCOPE_PENALTY * has_conflict
+    for has_conflict in find_conflicts(question.facets & SCOPE_MASK, facets).values():
+        bonuses -= CHOSEN_SCOPE_PENALTY * has_conflict
     return bonuses
 
 

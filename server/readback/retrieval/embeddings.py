@@ -15,7 +15,7 @@ from readback.retrieval.arrays import FloatArray, IntArray, SparseMatrix
 from readback.retrieval.corpus import Corpus
 from readback.retrieval.weighting import compute_unit_vectors, keep_largest, normalize_rows
 
-DIMENSION_COUNT = 192
+DIMENSION_COUNT = 256
 EPOCH_COUNT = 3
 BATCH_SIZE = 512
 INITIAL_NORM = 0.3
@@ -26,17 +26,22 @@ MAX_TARGET_TERM_COUNT = 40
 RULE_TEXT_WEIGHT = 0.6
 QUERY_TEXT_WEIGHT = 0.8
 EPSILON = 1e-6
+QUANTIZATION_SCALE = 127
 
 
 @dataclass(frozen=True)
 class Embeddings:
     terms: FloatArray
     rules: FloatArray
-    passages: FloatArray
-    """The rows of `rules` and `passages` have length 1."""
+    """Rows of length 1."""
+    passages: IntArray
+    """Rows of length `QUANTIZATION_SCALE`, one byte for each dimension."""
 
     def embed_query(self, terms: IntArray, weights: FloatArray) -> FloatArray:
         return _normalize(weights.astype(np.float32) @ self.terms[terms])
+
+    def compare_passages(self, passages: IntArray, embedding: FloatArray) -> FloatArray:
+        return self.passages[passages].astype(np.float32) @ embedding / QUANTIZATION_SCALE
 
 
 def fit_embeddings(corpus: Corpus, term_weights: FloatArray) -> Embeddings:
@@ -62,7 +67,7 @@ def fit_embeddings(corpus: Corpus, term_weights: FloatArray) -> Embeddings:
     return Embeddings(
         terms=terms,
         rules=_normalize((rule_texts + QUERY_TEXT_WEIGHT * vectorize(counts.rule_queries)) @ terms),
-        passages=_normalize(passages @ terms),
+        passages=np.rint(QUANTIZATION_SCALE * _normalize(passages @ terms)).astype(np.int8),
     )
 
 

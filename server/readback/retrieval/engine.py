@@ -10,9 +10,9 @@ from readback.retrieval.candidates import collect_candidates
 from readback.retrieval.contracts import MIN_PASSAGE_SCORE, Question, Retrieval, RetrievedPassage
 from readback.retrieval.ended_rules import find_ended_notice
 from readback.retrieval.facets import convert_facets_to_scopes
-from readback.retrieval.follow_ups import compute_follow_up_features, select_context
+from readback.retrieval.follow_ups import is_follow_up, select_context
 from readback.retrieval.index import Index
-from readback.retrieval.model import RankingModel, Weights, compute_logit, load_ranking_model
+from readback.retrieval.model import RankingModel, Weights, load_ranking_model
 from readback.retrieval.questions import analyze_question
 from readback.retrieval.ranking import Ranking, estimate_probabilities, rank_candidates
 
@@ -56,19 +56,20 @@ def retrieve_passages(
     )
 
 
-def rank_question(index: Index, question: Question, context: Sequence[str], ranker: Weights) -> Ranking:
+def _rank_question(index: Index, question: Question, context: Sequence[str], ranker: Weights) -> Ranking:
     return rank_candidates(collect_candidates(index, analyze_question(index, question, context)), ranker)
 
 
 def _choose_reading(index: Index, question: Question, model: RankingModel) -> Ranking:
     """Rank the question alone and with the previous subject, and keep the likelier reading."""
-    standalone = rank_question(index, question, [], model.ranker)
+    standalone = _rank_question(index, question, [], model.ranker)
     context = select_context(question.text, question.previous_texts)
     if not context or standalone.candidates.question.named_rules:
         return standalone
-    in_context = rank_question(index, question, context, model.ranker)
-    features = compute_follow_up_features(question.text, standalone, in_context)
-    return in_context if compute_logit(model.is_follow_up, features) > 0 else standalone
+    in_context = _rank_question(index, question, context, model.ranker)
+    return (
+        in_context if is_follow_up(question.text, standalone, in_context, model.is_follow_up) else standalone
+    )
 
 
 def _describe_passage(

@@ -35,16 +35,17 @@ def compute_word_evidence(index: Index, question: AnalyzedQuestion) -> dict[str,
     }
 
 
-def compute_library_evidence(index: Index, question: AnalyzedQuestion, matches: Matches) -> dict[str, float]:
-    """Compare loaded rules with those that are not loaded, on the expansion queries that both have."""
-    scores = _score_by_queries(index, question, matches)
+def compute_library_evidence(
+    index: Index, question: AnalyzedQuestion, matches: Matches, scores: FloatArray
+) -> dict[str, float]:
+    """Compare loaded rules with those that are not loaded. `scores` comes from `score_by_queries`."""
     best_loaded, best_absent = _split_maxima(index, scores)
     loaded_embedding, absent_embedding = _split_maxima(index, matches.rule_embeddings)
     loaded_cosine, absent_cosine = _split_maxima(index, matches.rule_best_queries)
     is_absent = ~index.rules.is_loaded
     votes = matches.rule_votes**2
     named_parts = question.named_parts
-    absent_facets = int(index.rules.facets[(scores * is_absent).argmax()]) if best_absent else 0
+    absent_facets = index.rules.facets[(scores == best_absent) & is_absent]
     return {
         "best_query_cosine": max(loaded_cosine, absent_cosine),
         "best_query_score": max(best_loaded, best_absent),
@@ -54,7 +55,7 @@ def compute_library_evidence(index: Index, question: AnalyzedQuestion, matches: 
         "absent_embedding_lead": absent_embedding - loaded_embedding,
         "absent_cosine_lead": absent_cosine - loaded_cosine,
         "absent_vote_share": float(votes[is_absent].sum() / (votes.sum() or 1)),
-        "absent_aircraft_match": float(check_special_aircraft(absent_facets & question.facets)),
+        "absent_aircraft_match": float(check_special_aircraft(absent_facets & question.facets).any()),
         "log_loaded_rule_share": math.log((np.count_nonzero(index.rules.is_loaded) + 1) / (len(scores) + 1)),
         "names_absent_part": float(bool(named_parts) and min(named_parts) >= len(index.documents)),
     }
@@ -62,16 +63,16 @@ def compute_library_evidence(index: Index, question: AnalyzedQuestion, matches: 
 
 def _split_maxima(index: Index, rule_scores: FloatArray) -> tuple[float, float]:
     """Return the best score of the loaded rules, which the index numbers first, and of the others."""
-    loaded_scores, absent_scores = np.split(rule_scores, [np.count_nonzero(index.rules.is_loaded)])
-    return float(loaded_scores.max(initial=0)), float(absent_scores.max(initial=0))
+    loaded_count = np.count_nonzero(index.rules.is_loaded)
+    return float(rule_scores[:loaded_count].max(initial=0)), float(rule_scores[loaded_count:].max(initial=0))
 
 
-def find_missing_part(index: Index, question: AnalyzedQuestion, matches: Matches) -> str | None:
+def find_missing_part(index: Index, question: AnalyzedQuestion, query_scores: FloatArray) -> str | None:
     """Return the Part of the named or the best rule that is not loaded, unless the Part itself is loaded."""
     if question.named_rules:
         rule = question.named_rules[0].rules[0]
     else:
-        scores = _score_by_queries(index, question, matches) * ~index.rules.is_loaded
+        scores = query_scores * ~index.rules.is_loaded
         if not scores.any():
             return None
         rule = int(scores.argmax())
@@ -79,7 +80,8 @@ def find_missing_part(index: Index, question: AnalyzedQuestion, matches: Matches
     return index.part_codes[part] if part >= len(index.documents) else None
 
 
-def _score_by_queries(index: Index, question: AnalyzedQuestion, matches: Matches) -> FloatArray:
+def score_by_queries(index: Index, question: AnalyzedQuestion, matches: Matches) -> FloatArray:
+    """Score every rule without its text, which a rule that is not loaded lacks."""
     part_scales = np.ones(len(index.part_codes))
     part_scales[question.named_parts] += NAMED_PART_WEIGHT
     scales = part_scales[index.rules.parts] + FACET_WEIGHT * score_facets(question.facets, index.rules.facets)

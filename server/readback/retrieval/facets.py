@@ -46,6 +46,7 @@ DIMENSION_MASKS = {
     for facet in FACETS
 }
 SCOPE_BITS = {scope.value: facet.bit for scope in Scope for facet in FACETS if facet.name == scope}
+SCOPE_MASK = sum(SCOPE_BITS.values())
 
 
 def find_question_facets(question: str) -> int:
@@ -101,12 +102,8 @@ def score_facets(chosen: int, item_facets: IntArray) -> FloatArray:
     return scores
 
 
-def check_special_aircraft(facets: int) -> bool:
-    """Whether `facets` names helicopters, drones or the like, and not aeroplanes."""
-    return bool(facets & DIMENSION_MASKS["aircraft"]) and not facets & SCOPE_BITS[Scope.AEROPLANE]
-
-
-def check_unasked_aircraft(chosen: int, item_facets: IntArray) -> BoolArray:
-    """Return which items are for special aircraft only, when `chosen` names no aircraft at all."""
-    is_unasked = not chosen & DIMENSION_MASKS["aircraft"]
-    return np.array([is_unasked and check_special_aircraft(facets) for facets in item_facets.tolist()], bool)
+def check_special_aircraft(item_facets: IntArray) -> BoolArray:
+    """Return which items are for helicopters, drones or the like, and not for aeroplanes."""
+    has_aircraft = item_facets & DIMENSION_MASKS["aircraft"] > 0
+    is_special: BoolArray = has_aircraft & (item_facets & SCOPE_BITS[Scope.AEROPLANE] == 0)
+    return is_special

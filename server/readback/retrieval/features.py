@@ -4,13 +4,14 @@ import numpy as np
 
 from readback.retrieval.analysis import TermQuery
 from readback.retrieval.arrays import BoolArray, FloatArray, IntArray
-from readback.retrieval.facets import DIMENSION_MASKS, check_unasked_aircraft, find_conflicts
+from readback.retrieval.facets import DIMENSION_MASKS, check_special_aircraft, find_conflicts
 from readback.retrieval.index import Index
 from readback.retrieval.matching import Matches
 from readback.retrieval.questions import AnalyzedQuestion
 from readback.retrieval.traits import TRAIT_NAMES
 
 SYNONYM_MATCH_FACTOR = 0.8
+PRESENCE_THRESHOLD = 0.25
 
 Features = dict[str, FloatArray | BoolArray]
 
@@ -22,7 +23,7 @@ def compute_features(
     traits: Features = dict(zip(TRAIT_NAMES, index.passages.traits[passages].T, strict=True))
     headings = _compare_headings(index, question.query, passages)
     concepts = _compare_concepts(index, question, passages)
-    passage_embeddings = index.embeddings.passages[passages] @ matches.embedding
+    passage_embeddings = index.embeddings.compare_passages(passages, matches.embedding)
     log_passage_counts = np.log(index.rules.passages.offsets[rules + 1] - index.rules.passages.offsets[rules])
     is_unqueried = index.rules.query_counts[rules] == 0
     return {
@@ -96,7 +97,8 @@ def _match_concepts(query: TermQuery, term_matches: FloatArray) -> FloatArray:
 
 def _convert_to_presence(matches: FloatArray) -> FloatArray:
     """One use of a word in a text of typical length gives 1, and one in a very long text less."""
-    return np.minimum(matches * 4, 1)
+    presence: FloatArray = np.minimum(matches / PRESENCE_THRESHOLD, 1)
+    return presence
 
 
 def _compare_headings(index: Index, query: TermQuery, passages: IntArray) -> Features:
@@ -118,12 +120,13 @@ def _compare_scopes(index: Index, question: AnalyzedQuestion, passages: IntArray
     conflicts = dict.fromkeys(DIMENSION_MASKS, np.zeros(len(facets), bool)) | find_conflicts(
         question.facets, facets
     )
+    has_chosen_aircraft = (question.facets | question.user_facets) & DIMENSION_MASKS["aircraft"]
     is_named_part = np.zeros(len(index.part_codes), bool)
     is_named_part[question.named_parts] = True
     return {
         **{f"{dimension}_conflict": has_conflict for dimension, has_conflict in conflicts.items()},
         "facet_conflict": np.any(list(conflicts.values()), axis=0),
         "facet_match": facets & question.facets > 0,
-        "unasked_aircraft": check_unasked_aircraft(question.facets | question.user_facets, facets),
+        "unasked_aircraft": check_special_aircraft(facets) & (not has_chosen_aircraft),
         "is_named_part": is_named_part[index.passages.documents[passages]],
     }

@@ -3,6 +3,8 @@
 import re
 from collections.abc import Sequence
 
+from readback.retrieval.model import Weights, compute_logit
+from readback.retrieval.questions import ASPECT_PATTERN
 from readback.retrieval.ranking import Ranking
 from readback.retrieval.text import extract_terms
 
@@ -20,14 +22,25 @@ EXPLETIVE_PATTERN = re.compile(r"\b(is it|it is) \w+ (to|that|for)\b|\bdoes it t
 MAX_TERM_COUNT_BEFORE_ANAPHORA = 2
 MAX_DEPENDENT_TERM_COUNT = 4
 MAX_FOLLOW_UP_TERM_COUNT = 12
+MAX_LOST_WORD_COVERAGE = 0.4
 
 
 def select_context(text: str, previous_texts: Sequence[str]) -> list[str]:
     """Return what `text` would inherit: the previous question, and the one that set its subject."""
-    if not previous_texts or len(extract_terms(text)) > MAX_FOLLOW_UP_TERM_COUNT:
+    term_count = len(extract_terms(text))
+    if not previous_texts or term_count > MAX_FOLLOW_UP_TERM_COUNT or not (term_count or _is_dependent(text)):
         return []
     subject = next((text for text in reversed(previous_texts) if not _is_dependent(text)), previous_texts[0])
     return list(dict.fromkeys([previous_texts[-1], subject]))
+
+
+def is_follow_up(text: str, standalone: Ranking, in_context: Ranking, weights: Weights) -> bool:
+    features = compute_follow_up_features(text, standalone, in_context)
+    # A passage on the old subject that ignores the new words answers the previous question again.
+    may_be_new_subject = not features["has_anaphora"] and extract_terms(ASPECT_PATTERN.sub(" ", text))
+    if may_be_new_subject and features["lost_word_coverage"] > MAX_LOST_WORD_COVERAGE:
+        return False
+    return compute_logit(weights, features) > 0
 
 
 def compute_follow_up_features(text: str, standalone: Ranking, in_context: Ranking) -> dict[str, float]:

@@ -14,7 +14,7 @@ from readback.retrieval.rule_catalog import Rule
 from readback.retrieval.sources import SourceDocument
 from readback.retrieval.tokens import PhraseIndex
 
-FORMAT_VERSION = 4
+FORMAT_VERSION = 6
 """Increase it when a class of the index, or the way that text becomes terms or passages, changes."""
 
 

@@ -20,7 +20,9 @@ GLOSSARY_PATTERN = re.compile(
 )
 # The books define these as abbreviations, but someone who types one means the word.
 ORDINARY_WORDS = frozenset(
-    "aim air ban cap case cast cop cot dot ear era fan far fast hot led log map pin rat rod sat set star wing".split()  # noqa: SIM905
+    """
+    aim air ban cap case cast cop cot dot ear era fan far fast hot led log map pin rat rod sat set star wing
+    """.split()  # noqa: SIM905
 )
 LONG_FORM_WINDOW = 100
 MAX_SYNONYM_WORD_COUNT = 5

@@ -15,6 +15,7 @@ from readback.retrieval.facets import (
 )
 from readback.retrieval.index import Index
 from readback.retrieval.named_rules import NamedRule, find_named_parts, find_named_rules, remove_references
+from readback.retrieval.text import remove_format_characters
 
 INHERITED_EMPHASIS = 0.8
 # The text of Part-145 hardly uses the words "Part-145"; other Parts that cite it do.
@@ -65,7 +66,8 @@ class AnalyzedQuestion:
 
 def analyze_question(index: Index, question: Question, context: Sequence[str] = ()) -> AnalyzedQuestion:
     """`context` holds the earlier questions whose subject `question` inherits, newest first."""
-    text = question.text
+    text = remove_format_characters(question.text)
+    context = [remove_format_characters(context_text) for context_text in context]
     references = find_named_rules(index, text)
     words = read_words(index.lexicon, FILLER_PATTERN.sub(" ", remove_references(text, references)))
     is_bare_reference = (

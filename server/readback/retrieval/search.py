@@ -6,6 +6,7 @@ from uuid import UUID
 
 import numpy as np
 
+from readback.retrieval.analysis import ROUNDING_TOLERANCE
 from readback.retrieval.arrays import BoolArray, FloatArray, IntArray, expand_ranges, select_largest
 from readback.retrieval.index import Index
 from readback.retrieval.named_rules import find_named_paragraph, rank_named_sections
@@ -44,7 +45,6 @@ MAX_CANDIDATE_COUNT = 2_000
 """Paging ends after the sections of this many passages."""
 MIN_WORD_COVERAGE = 0.6
 MAX_WORD_COUNT_FOR_FULL_COVERAGE = 2
-ROUNDING_TOLERANCE = 0.001
 
 
 @dataclass(frozen=True)

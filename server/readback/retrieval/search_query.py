@@ -10,7 +10,7 @@ from readback.retrieval.analysis import UNKNOWN_TERM, TermQuery, build_term_quer
 from readback.retrieval.index import Index
 from readback.retrieval.named_rules import NamedRule, find_named_parts, find_named_rules, remove_references
 from readback.retrieval.references import build_reference_key
-from readback.retrieval.text import normalize_word, split_words
+from readback.retrieval.text import normalize_word, remove_format_characters, split_words
 from readback.retrieval.tokens import STOP_TERM_COUNT
 
 QUOTED_PHRASE_PATTERN = re.compile(r'["“”„«]([^"“”„«»]+)["“”»]|(?<!\w)[\'‘]([^\'‘’]+)[\'’](?!\w)')
@@ -44,6 +44,7 @@ class SearchQuery:
 
 
 def parse_search_query(index: Index, text: str) -> SearchQuery:
+    text = remove_format_characters(text)
     named_rules = find_named_rules(index, text)
     prefixed_rules = _find_prefixed_rules(index, text) or _find_part_rules(index, text)
     free_text = "" if prefixed_rules else remove_references(text, named_rules)

@@ -8,7 +8,7 @@ from operator import itemgetter
 
 import numpy as np
 
-from readback.retrieval.analysis import TermQuery
+from readback.retrieval.analysis import ROUNDING_TOLERANCE, TermQuery
 from readback.retrieval.arrays import FloatArray, IntArray, expand_ranges
 from readback.retrieval.index import Index
 from readback.retrieval.schemas import SearchHit
@@ -60,7 +60,7 @@ def _prioritize_terms(
     is_present = np.zeros((hit_count, len(query.terms) + 1), bool)
     is_present[owners, columns] = True
     concepts = slice(1, query.concept_count + 1)
-    has_synonym = is_present[:, 1:] @ query.synonym_shares.T > 0.999
+    has_synonym = is_present[:, 1:] @ query.synonym_shares.T > 1 - ROUNDING_TOLERANCE
     priorities = np.zeros(is_present.shape)
     is_needed = (has_synonym & ~is_present[:, concepts]) @ query.synonym_shares > 0
     priorities[:, 1:] = SYNONYM_PRIORITY_FACTOR * query.weights * is_needed

@@ -7,10 +7,12 @@ from functools import lru_cache
 
 import Stemmer
 
+# A compound such as "take off", "non-commercial" or "class 1" is one word.
 # The single capture group makes `split` return separators and words alternately.
 WORD_PATTERN = re.compile(
     r"""(?=\w)(
-        (?:take[-\s]?offs?\b | (?:pre|non|multi|anti|semi)[-\s][a-z]{2,} | (?:re|de|co|sub)-[a-z]{3,})
+        (?:take[-\s]?offs?\b | class[-\s][123]\b
+            | (?:pre|non|multi|anti|semi)[-\s][a-z]{2,} | (?:re|de|co|sub)-[a-z]{3,})
         | [^\W\d_][^\W_]*
         | \d{1,3}(?:[ ,\u00a0\u202f]\d{3})+(?!\d)
         | \d+(?:\.\d+)?
@@ -112,6 +114,11 @@ def convert_to_term(word: str) -> str:
     with _stemmer_lock:
         stem: str = _stemmer.stemWord(US_SUFFIX_PATTERN.sub("s", word))
     return word if stem in STOP_WORDS else STEM_REPLACEMENTS.get(stem, stem)
+
+
+def remove_format_characters(text: str) -> str:
+    """Remove the soft hyphens and zero-width spaces that pasted text can hold inside a word."""
+    return "".join(character for character in text if unicodedata.category(character) != "Cf")
 
 
 def split_words(text: str) -> list[str]:

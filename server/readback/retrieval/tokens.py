@@ -9,7 +9,7 @@ from typing import Self
 import numpy as np
 from scipy import sparse
 
-from readback.retrieval.arrays import IntArray, RaggedArray, SparseMatrix, compute_offsets
+from readback.retrieval.arrays import IntArray, RaggedArray, SparseMatrix, compute_offsets, narrow_integers
 from readback.retrieval.text import STOP_WORDS, WORD_PATTERN, convert_to_term
 
 STOP_TERM_COUNT = len(STOP_WORDS)
@@ -52,7 +52,9 @@ class Tokenizer:
         token_counts, terms, starts, ends = (
             np.concatenate(arrays, dtype=np.int32) for arrays in zip(*batches, strict=True)
         )
-        return TokenizedTexts(RaggedArray(compute_offsets(token_counts), terms), starts, ends)
+        return TokenizedTexts(
+            RaggedArray(compute_offsets(token_counts), terms), narrow_integers(starts), narrow_integers(ends)
+        )
 
     def _tokenize_batch(self, texts: Sequence[str]) -> tuple[IntArray, IntArray, IntArray, IntArray]:
         """Return each text's token count, and each token's term, start and end."""
