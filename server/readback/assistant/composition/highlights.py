@@ -23,7 +23,7 @@ CLOCK_TIME_PATTERN = re.compile(
 CLOCK_RANGE_PATTERN = re.compile(r"(\d\d):?(\d\d) ?[–-] ?(\d\d):?(\d\d)")
 MIN_SENTENCE_WORD_COUNT = 6
 """A shorter sentence at the start of a paragraph is its title."""
-MAX_SPAN_WORD_COUNT = 45
+MAX_SPAN_WORD_COUNT = 50
 MAX_FIGURE_SPAN_WORD_COUNT = 32
 LATER_SENTENCE_PENALTY = 0.15
 MIN_SENTENCE_MARGIN = 0.1

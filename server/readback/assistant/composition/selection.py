@@ -16,7 +16,7 @@ MAX_QUOTE_COUNT = 3
 # Each ratio is the ranker's share of a section divided by that of the first quote.
 MIN_COMPLEMENT_RATIO = 0.01
 """For a parallel rule, and for the AMC or GM that has the figure."""
-MIN_OTHER_RULE_RATIO = 0.07
+MIN_OTHER_RULE_RATIO = 0.05
 MIN_SAME_RULE_RATIO = 0.2
 MIN_EQUAL_RATIO = 0.4
 """From here on a section is as good as the first: it is always quoted, and gets a highlight."""
@@ -60,7 +60,7 @@ def select_quotes(
     first, *others = candidates
     selections = [Selection(first)]
     is_settled = _is_settled(first, retrieval)
-    for other in sorted(others, key=lambda candidate: -candidate.share):
+    for other in others:
         ratio = other.share / first.share
         is_excluded = is_settled or _is_ruled_out(first, other, retrieval.chosen_scopes | user_scopes)
         if is_excluded and ratio < MIN_EQUAL_RATIO:
