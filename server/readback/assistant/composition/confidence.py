@@ -6,17 +6,21 @@ from readback.assistant.composition.selection import Selection
 from readback.retrieval.contracts import Retrieval
 
 MIN_FIRM_CONFIDENCE = 0.7
-MAX_FIRM_RIVAL_RATIO = 0.3
-"""The ranker's share of another rule, divided by that of the first quote."""
+# Each ratio is the ranker's share of another rule divided by that of the first quote.
+MAX_RIVAL_RATIO = 0.3
+MAX_OTHER_CATEGORY_RATIO = 0.1
+"""Lower, because a rule for engineers read by a pilot misleads more than a neighbouring rule does."""
 
 
 def is_weak_match(selections: Sequence[Selection], retrieval: Retrieval) -> bool:
+    first, *others = selections
+    return retrieval.confidence < MIN_FIRM_CONFIDENCE or any(_is_rival(other, first) for other in others)
+
+
+def _is_rival(other: Selection, first: Selection) -> bool:
     """A parallel rule is no rival: it gives the same answer for another scope."""
-    first = selections[0].candidate
-    has_rival = any(
-        not selection.is_parallel
-        and selection.candidate.rule_key != first.rule_key
-        and selection.candidate.share > MAX_FIRM_RIVAL_RATIO * first.share
-        for selection in selections
-    )
-    return has_rival or retrieval.confidence < MIN_FIRM_CONFIDENCE
+    if other.is_parallel or other.candidate.rule_key == first.candidate.rule_key:
+        return False
+    categories = {selection.candidate.section.revision.document.category_id for selection in (first, other)}
+    max_ratio = MAX_RIVAL_RATIO if len(categories) == 1 else MAX_OTHER_CATEGORY_RATIO
+    return other.candidate.share > max_ratio * first.candidate.share

@@ -142,5 +142,8 @@ def _find_cases(scorer: NodeScorer, item: Node, best: Node) -> list[Node]:
 
 def _find_figure_items(items: Sequence[Node], question: QuestionTerms) -> list[Node]:
     figure_items = [item for item in items if question.has_figure(item.block.text)]
+    if any(item.parent and question.has_figure(item.parent.block.text) for item in figure_items):
+        # The figure in the lead-in is the limit, and those in its items are conditions.
+        return []
     is_brief = all(item.word_count <= MAX_FIGURE_ITEM_WORD_COUNT for item in figure_items)
     return figure_items if is_brief and len(figure_items) <= MAX_FIGURE_ITEM_COUNT else []

@@ -9,7 +9,7 @@ from readback.assistant.composition.references import resolve_references
 
 # The first two are searched in lower-case text.
 EXCEPTION_PATTERN = re.compile(
-    r"derogation|notwithstanding|exception to|exempt|not appl(?:y|icable)|need not"
+    r"derogation|notwithstanding|exception to|exempt|not appl(?:y|icable)|need not|in addition to"
 )
 VARIATION_PATTERN = re.compile(
     r"instead of|in lieu|alternative to|may be (?:extended|increased|reduced|exceeded|replaced)"
@@ -31,7 +31,7 @@ CONTINUATION_PATTERN = re.compile(
 @dataclass(frozen=True)
 class Qualifiers:
     exceptions: Sequence[Node]
-    """They derogate from the clause, or the clause defers to them: "except as provided in (c)"."""
+    """They derogate from the clause or add to it, or it defers to them: "except as provided in (c)"."""
     variations: Sequence[Node]
     """They extend, reduce or replace what the clause requires."""
     premises: Sequence[Node]

@@ -12,9 +12,9 @@ def add_section(session):
     """Return a function that stores a section from blocks, or from the notation of `parse_blocks`."""
     documents = {}
 
-    def add_section(content, ref="ORO.GEN.105", code="Part-ORO", **fields):
+    def add_section(content, ref="ORO.GEN.105", code="Part-ORO", category_name="Air Operations", **fields):
         if code not in documents:
-            documents[code] = create_document(session, code)
+            documents[code] = create_document(session, code, category_name)
         blocks = parse_blocks(content) if isinstance(content, str) else content
         return create_section(session, documents[code].current_revision, ref, blocks=blocks, **fields)
 

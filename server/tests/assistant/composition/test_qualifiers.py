@@ -14,6 +14,7 @@ UNRELATED = "(b) The operator keeps records."
         "Points (a) to (b) do not apply to ferry flights.",
         "By derogation from point (a) of point ORO.GEN.105, a hotel allows less.",
         "Notwithstanding ORO.GEN.105(a), a hotel allows less.",
+        "In addition to point (a), a night duty needs a bed.",
         "The period in (a) may be reduced at a hotel.",
     ],
 )

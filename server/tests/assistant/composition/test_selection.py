@@ -111,3 +111,11 @@ def test_close_parallel_rule_leaves_the_match_firm(compose, parallel_passages):
     first, parallel = parallel_passages
 
     assert not compose("oxygen", first, replace(parallel, share=first.share)).is_weak_match
+
+
+def test_possible_rule_of_another_category_makes_the_match_weak(compose, rule, add_section):
+    maintenance_rule = add_section("Shifts are planned.", "145.A.47", "Part-145", "Continuing Airworthiness")
+
+    assert compose(
+        "rosters", build_passage(rule, share=0.8), build_passage(maintenance_rule, share=0.15)
+    ).is_weak_match
