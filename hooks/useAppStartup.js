@@ -6,7 +6,7 @@ import { JetBrainsMono_500Medium } from '@expo-google-fonts/jetbrains-mono/500Me
 import { useFonts } from 'expo-font';
 import { useEffect } from 'react';
 
-import { monitorDeviceState } from '../services/connectivity';
+import { monitorDeviceState } from '../services/deviceState';
 import { useSessionStore } from '../stores/sessionStore';
 
 const FONT_FILES = {

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { fetchContents } from '../services/contentsService';
+import { fetchContents } from '../services/readingService';
 import { STALE_TIME } from './queryConfig';
 
 /** The contents of a large Part run to 400 KB, too much for the persisted query cache. */

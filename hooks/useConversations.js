@@ -2,7 +2,7 @@ import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tansta
 import { useCallback, useMemo } from 'react';
 
 import * as conversationService from '../services/conversationService';
-import { askQuestion, forgetExchanges, useAnswerStore } from '../stores/answerStore';
+import { askQuestion, clearExchanges, useAnswerStore } from '../stores/answerStore';
 import { isAnswering, mergeExchanges } from '../utils/exchanges';
 import { createPagedQuery } from './queryConfig';
 import { QUOTA_KEY } from './useAccount';
@@ -56,7 +56,7 @@ export function useAskQuestion() {
 /** Creates a conversation and sends its first question. It resolves before the answer arrives. */
 export function useStartConversation() {
   const queryClient = useQueryClient();
-  const ask = useAskQuestion();
+  const sendQuestion = useAskQuestion();
   return useMutation({
     mutationFn: ({ scopes }) => conversationService.createConversation(scopes),
     onSuccess: (conversation, { question }) => {
@@ -64,7 +64,7 @@ export function useStartConversation() {
         ...conversation,
         messages: [],
       });
-      ask({ conversationId: conversation.id, question });
+      sendQuestion({ conversationId: conversation.id, question });
     },
   });
 }
@@ -74,7 +74,7 @@ export function useDeleteConversation() {
   return useMutation({
     mutationFn: conversationService.deleteConversation,
     onSuccess: (_, conversationId) => {
-      forgetExchanges(conversationId);
+      clearExchanges(conversationId);
       queryClient.removeQueries({ queryKey: getConversationKey(conversationId) });
       queryClient.setQueryData(
         LIST_KEY,

@@ -1,17 +1,20 @@
+import { millisecondsInSecond } from 'date-fns/constants';
 import { useEffect, useState } from 'react';
 
-const MS_PER_SECOND = 1000;
-
-const getSecondsUntil = (endTime) => Math.max(Math.ceil((endTime - Date.now()) / MS_PER_SECOND), 0);
+const getSecondsUntil = (endTime) =>
+  Math.max(Math.ceil((endTime - Date.now()) / millisecondsInSecond), 0);
 
 /** Returns the whole seconds left until `endTime`, in epoch milliseconds. */
 export function useCountdown(endTime) {
-  const [secondsLeft, setSecondsLeft] = useState(() => getSecondsUntil(endTime));
+  const [remainingSeconds, setRemainingSeconds] = useState(() => getSecondsUntil(endTime));
 
   useEffect(() => {
-    const timer = setInterval(() => setSecondsLeft(getSecondsUntil(endTime)), MS_PER_SECOND);
+    const timer = setInterval(
+      () => setRemainingSeconds(getSecondsUntil(endTime)),
+      millisecondsInSecond,
+    );
     return () => clearInterval(timer);
   }, [endTime]);
 
-  return secondsLeft;
+  return remainingSeconds;
 }

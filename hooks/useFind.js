@@ -1,6 +1,11 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { createPhrasePattern, cutSnippet, findBlockPage, getRowText } from '../utils/plainMatching';
+import {
+  createPhrasePattern,
+  extractSnippet,
+  findBlockPage,
+  getRowText,
+} from '../utils/plainMatching';
 import { getRowPosition } from '../utils/readerPositions';
 
 const TYPING_DELAY_MS = 200;
@@ -44,7 +49,7 @@ export function useFind(content, { position, jumpTo }) {
     return () => clearTimeout(timer);
   }, [query]);
 
-  const step = (offset) =>
+  const stepMatch = (offset) =>
     showResult({ ...result, matchIndex: (matchIndex + offset + matches.length) % matches.length });
   const match = matches[matchIndex];
 
@@ -56,14 +61,14 @@ export function useFind(content, { position, jumpTo }) {
     matchCount: matches.length,
     snippet:
       match &&
-      cutSnippet(getRowText(content.rows[match.rowIndex]), match.textIndex, SNIPPET_LENGTHS),
+      extractSnippet(getRowText(content.rows[match.rowIndex]), match.textIndex, SNIPPET_LENGTHS),
     setQuery,
     open: () => setQuery((currentQuery) => currentQuery ?? ''),
     close() {
       setQuery(null);
       setResult(NO_RESULT);
     },
-    showNext: () => step(1),
-    showPrevious: () => step(-1),
+    showNext: () => stepMatch(1),
+    showPrevious: () => stepMatch(-1),
   };
 }

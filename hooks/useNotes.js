@@ -1,6 +1,7 @@
 import { useCallback, useMemo } from 'react';
 
 import * as noteEdits from '../services/notes/noteEdits';
+import { requiresUserAction } from '../services/notes/noteList';
 import { getContent } from '../services/notes/noteRecord';
 import { useNoteStore } from '../stores/noteStore';
 import { showToast } from '../stores/toastStore';
@@ -20,6 +21,16 @@ export function useNotes(documentId) {
     () => (documentId ? notes.filter((note) => note.documentId === documentId) : notes),
     [notes, documentId],
   );
+}
+
+/** A document's notes, with those that wait for the user and those on the open page first. */
+export function usePageFirstNotes(documentId, revisionId, page) {
+  const notes = useNotes(documentId);
+  return useMemo(() => {
+    const isFirst = (note) =>
+      requiresUserAction(note) || (note.revisionId === revisionId && note.page === page);
+    return [...notes.filter(isFirst), ...notes.filter((note) => !isFirst(note))];
+  }, [notes, revisionId, page]);
 }
 
 export function useNoteCount(documentId) {
@@ -117,4 +128,8 @@ export function useNoteSyncStatus() {
 
 export function useAreNotesLoaded() {
   return useNoteStore((state) => state.isLoaded);
+}
+
+export function useHasSyncedNotes() {
+  return useNoteStore((state) => state.hasSynced);
 }

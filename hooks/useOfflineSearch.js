@@ -7,7 +7,7 @@ import { useDocuments } from './useDocuments';
 import { getSectionsQuery, STORED_QUERY_OPTIONS } from './useOpenRevision';
 
 /** Searches the newest stored revision of each document. The hits are shaped like the API's. */
-export function useOfflineSearch({ query, categoryId, documentCode, isEnabled = true }) {
+export function useOfflineSearch({ query, categoryId, documentCode, isEnabled }) {
   const queryClient = useQueryClient();
   const { data: documents = [] } = useDocuments();
   const copies = useDownloadStore((state) => state.copies);

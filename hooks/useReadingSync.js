@@ -51,7 +51,7 @@ async function sendChange(queryClient, change) {
 async function sendPendingChanges(queryClient, userId) {
   const isAccountOpen = () => useSessionStore.getState().user?.id === userId;
   while (isOnline() && isAccountOpen()) {
-    const { pendingChanges, settleChange } = useReadingStore.getState();
+    const { pendingChanges, dequeueChange } = useReadingStore.getState();
     const [change] = pendingChanges;
     if (!change) return;
     try {
@@ -60,7 +60,7 @@ async function sendPendingChanges(queryClient, userId) {
       if (!FINAL_ERROR_CODES.includes(error.code)) return;
       if (change.bookmark) showToast(`Bookmark not saved. ${getErrorMessage(error)}`);
     }
-    settleChange(change);
+    dequeueChange(change);
   }
 }
 
@@ -73,9 +73,9 @@ export function useReadingSync() {
 
   useEffect(() => {
     if (!userId) return undefined;
-    const { restore, cancelDownloads } = useDownloadStore.getState();
+    const { restoreDownloads, cancelDownloads } = useDownloadStore.getState();
     const { openAccount, closeAccount } = useReadingStore.getState();
-    restore();
+    restoreDownloads();
     openAccount(userId);
     return () => {
       cancelDownloads();

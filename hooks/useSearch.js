@@ -78,7 +78,7 @@ export function useRecentQueries() {
   const [recentQueries, setRecentQueries] = usePreference('recentQueries', NO_QUERIES);
   return {
     recentQueries,
-    rememberQuery(query) {
+    saveRecentQuery(query) {
       if (getQueryStatus(query) === 'valid') setRecentQueries(addRecentQuery(recentQueries, query));
     },
     clearQueries: () => setRecentQueries(NO_QUERIES),

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Touchable } from '../components/buttons';
 import { AppText, Gradient, Icon, Logo } from '../components/common';
@@ -19,7 +20,8 @@ const SIDEBAR_WIDTH = 232;
 const MAX_LABEL_SCALE = 1.2;
 
 /** Five tabs with a raised centre, or a sidebar in a wide window. */
-export function TabBar({ state, navigation, insets, isSidebar }) {
+export function TabBar({ state, navigation, isSidebar }) {
+  const insets = useSafeAreaInsets();
   const TabItem = isSidebar ? SidebarTab : BottomTab;
 
   function selectTab(route) {
@@ -60,7 +62,16 @@ export function TabBar({ state, navigation, insets, isSidebar }) {
     );
   }
   return (
-    <View style={[styles.bottomBar, { paddingBottom: Math.max(insets.bottom, spacing.xs) }]}>
+    <View
+      style={[
+        styles.bottomBar,
+        {
+          paddingBottom: Math.max(insets.bottom, spacing.xs),
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}
+    >
       <View role="tablist" style={[layout.content, styles.bottomTabs]}>
         {tabs}
       </View>

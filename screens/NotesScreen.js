@@ -15,6 +15,11 @@ import { useDocuments } from '../hooks/useDocuments';
 import { useExportNotes, useNotes, useNoteSyncStatus } from '../hooks/useNotes';
 import { filterGroups, groupNotes } from '../utils/noteGroups';
 
+const NEVER_SYNCED_TEXT = {
+  title: 'Your notes are not on this device yet',
+  message: 'They arrive when you connect. You can write new ones in any downloaded document.',
+};
+
 const toRows = ({ document, notes }) => [
   { key: document.id, document },
   ...notes.map((note) => ({ key: note.id, document, note })),
@@ -89,6 +94,7 @@ export function NotesScreen({ navigation }) {
         empty={emptyState}
         skeleton={<ListSkeleton variant="text" />}
         errorTitle="Could not load your notes"
+        offlineText={NEVER_SYNCED_TEXT}
       />
     </Screen>
   );

@@ -17,7 +17,7 @@ export function SearchScreen({ navigation, route }) {
   const setQuery = (nextQuery) => navigation.setParams({ query: nextQuery || undefined });
   const [text, setText] = useSearchText(query, setQuery);
   const { hits, isLocal, retryServer } = useSearch({ query, categoryId, documentCode });
-  const { rememberQuery } = useRecentQueries();
+  const { saveRecentQuery } = useRecentQueries();
   const { data: documents } = useDocuments();
   const listRef = useRef(null);
   const hasHits = getQueryStatus(query) === 'valid' && hits.data?.length > 0;
@@ -37,7 +37,7 @@ export function SearchScreen({ navigation, route }) {
 
   function openHit({ documentId, revisionId, page, sectionId, sectionRef, blockIndex }) {
     Keyboard.dismiss();
-    rememberQuery(query);
+    saveRecentQuery(query);
     const location = { documentId, revisionId, page, sectionId, sectionRef, blockIndex };
     navigation.navigate('Reader', location);
   }
@@ -59,7 +59,7 @@ export function SearchScreen({ navigation, route }) {
           label="Search the library"
           value={text}
           onChangeText={setText}
-          onSubmitEditing={() => rememberQuery(text)}
+          onSubmitEditing={() => saveRecentQuery(text)}
         />
       </GradientHeader>
       <StateList

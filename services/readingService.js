@@ -6,6 +6,12 @@ export async function fetchRevisions(documentId, signal) {
   return response.data;
 }
 
+/** @returns {Promise<import('./schema').SectionSummary[]>} */
+export async function fetchContents(revisionId, signal) {
+  const response = await httpClient.get(`/revisions/${revisionId}/sections`, { signal });
+  return response.data;
+}
+
 export async function saveView({ documentId, revisionId, page, sectionId }) {
   await httpClient.put(`/documents/${documentId}/view`, { revisionId, page, sectionId });
 }

@@ -23,3 +23,6 @@ export async function exportFile({ fileName, mimeType, content }) {
   link.click();
   URL.revokeObjectURL(link.href);
 }
+
+/** A browser's download belongs to the user, and the portal keeps no copy. */
+export async function deleteExports() {}

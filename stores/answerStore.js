@@ -70,6 +70,10 @@ export async function askQuestion({ conversationId, question, requestId = random
   updateExchange(request, () => outcome);
 }
 
-export function forgetExchanges(conversationId) {
+export function clearExchanges(conversationId) {
   updateExchanges(conversationId, () => []);
+}
+
+export function clearAllExchanges() {
+  useAnswerStore.setState({ exchangesByConversation: {} });
 }

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 import { deleteCopy, downloadCopy, restoreCopies } from '../services/offline/revisionCopies';
-import { findSurplusCopies } from '../utils/revisions';
+import { findEvictableCopies } from '../utils/revisions';
 
 // Progress arrives for every chunk; the screens show whole percents.
 const PROGRESS_STEP = 0.01;
@@ -24,7 +24,7 @@ export const useDownloadStore = create((set, get) => {
     const storedCopies = await restoreCopies().catch(() => []);
     set({ copies: Object.fromEntries(storedCopies.map((copy) => [copy.revision.id, copy])) });
     // No Reader is open yet, so no file is deleted while it shows.
-    await get().removeCopies(findSurplusCopies(storedCopies));
+    await get().removeCopies(findEvictableCopies(storedCopies));
     set({ isRestored: true });
   }
 
@@ -56,14 +56,14 @@ export const useDownloadStore = create((set, get) => {
     downloads: {},
     batch: null,
 
-    restore() {
+    restoreDownloads() {
       if (!get().restoration) set({ restoration: loadCopies() });
       return get().restoration;
     },
 
     /** Resolves to 'downloaded', 'failed' or 'cancelled'. A second call joins the first. */
     async downloadRevision(documentId, revisionId) {
-      await get().restore();
+      await get().restoreDownloads();
       const { copies, downloads } = get();
       if (copies[revisionId]) return 'downloaded';
       if (downloads[revisionId]?.status === 'downloading') return downloads[revisionId].outcome;

@@ -16,7 +16,7 @@ export const getViewKey = (documentId) => `view:${documentId}`;
 
 /** An account's Reader preferences, positions and unsent changes, stored on the device. */
 export const useReadingStore = create((set, get) => {
-  function update(changes) {
+  function updateAndPersist(changes) {
     set(changes);
     const { userId, isRestored, preferences, views, pendingChanges } = get();
     if (!isRestored) return;
@@ -49,10 +49,11 @@ export const useReadingStore = create((set, get) => {
       await deleteReadingState(userId);
     },
 
-    setPreferences: (changes) => update({ preferences: { ...get().preferences, ...changes } }),
+    setPreferences: (changes) =>
+      updateAndPersist({ preferences: { ...get().preferences, ...changes } }),
 
     recordView(view) {
-      update({
+      updateAndPersist({
         views: { ...get().views, [view.documentId]: view },
         pendingChanges: queueChange({ key: getViewKey(view.documentId), type: 'view', view }),
       });
@@ -60,11 +61,15 @@ export const useReadingStore = create((set, get) => {
 
     /** @param {'addBookmark' | 'removeBookmark'} type */
     changeBookmark(type, bookmark) {
-      update({ pendingChanges: queueChange({ key: getBookmarkKey(bookmark), type, bookmark }) });
+      updateAndPersist({
+        pendingChanges: queueChange({ key: getBookmarkKey(bookmark), type, bookmark }),
+      });
     },
 
-    settleChange(change) {
-      update({ pendingChanges: get().pendingChanges.filter((entry) => entry !== change) });
+    dequeueChange(change) {
+      updateAndPersist({
+        pendingChanges: get().pendingChanges.filter((entry) => entry !== change),
+      });
     },
   };
 });

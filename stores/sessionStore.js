@@ -4,6 +4,8 @@ import * as accountService from '../services/accountService';
 import { setCredentials } from '../services/httpClient';
 import { deleteQueryCache } from '../services/queryCache';
 import { clearSession, loadSession, saveSession, saveUser } from '../services/sessionStorage';
+import { deleteExports } from '../services/sharing';
+import { clearAllExchanges } from './answerStore';
 
 export const useSessionStore = create((set, get) => {
   function startSession({ token, user }) {
@@ -16,7 +18,8 @@ export const useSessionStore = create((set, get) => {
     if (!user) return;
     setCredentials(null);
     set({ token: null, user: null, expiredEmail });
-    await Promise.all([clearSession(), deleteQueryCache(user.id)]);
+    clearAllExchanges();
+    await Promise.all([clearSession(), deleteQueryCache(user.id), deleteExports()]);
   }
 
   return {

@@ -3,6 +3,8 @@ import { locateAnchor } from './contents';
 /** The server keeps one bookmark for each page of a revision. */
 export const getBookmarkKey = ({ revisionId, page }) => `${revisionId}:${page}`;
 
+export const formatBookmarkTitle = ({ section, page }) => section?.ref ?? `Page ${page}`;
+
 /** Returns `bookmarks` as they will be once the server has `changes`. */
 export function applyBookmarkChanges(bookmarks, changes) {
   const changedKeys = new Set(changes.map(({ bookmark }) => getBookmarkKey(bookmark)));

@@ -8,7 +8,7 @@ export function formatReference({ sectionRef, paragraph }) {
 }
 
 /** Returns the book, edition, Part, rule, paragraph and EASA's printed page on one line. */
-export function formatCitation(source) {
+function formatCitation(source) {
   const { bookTitle, revisionLabel, supersededBy, documentCode, bookPage } = source;
   return [
     bookTitle,

@@ -26,8 +26,8 @@ function listLeadIns(blocks) {
     }
     if (block.kind === 'heading' && !isInCaption) openIndexes = leadIns;
     // A table and its caption are centred on the page, so their depth says little.
-    const isAnnounced = blocks[openIndexes.at(-1)]?.text.endsWith(':');
-    return isAnnounced ? openIndexes : leadIns;
+    const hasOpenLeadIn = blocks[openIndexes.at(-1)]?.text.endsWith(':');
+    return hasOpenLeadIn ? openIndexes : leadIns;
   });
 }
 

@@ -4,6 +4,11 @@ export function formatNoteLocation({ section, page }) {
   return section ? `${section.ref} · page\u00A0${page}` : `Page ${page}`;
 }
 
+/** Returns the Reader's params for a note. */
+export function getNoteLocation({ documentId, revisionId, page, sectionId }) {
+  return { documentId, revisionId, page, sectionId: sectionId ?? undefined };
+}
+
 /** Returns `[{ document, notes }]`, in the order of each document's first note. */
 export function groupNotes(notes, documents = []) {
   const groups = new Map();

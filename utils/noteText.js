@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { countCharacters } from './text';
+import { countCharacters, formatNumber } from './text';
 
 export const MAX_NOTE_LENGTH = 5000;
 const PREVIEW_LENGTH = 280;
@@ -8,15 +8,11 @@ const PREVIEW_LINE_COUNT = 6;
 const UNSTORABLE_PATTERN = /^[\0\uD800-\uDFFF]$/;
 
 /** Removes outer whitespace, and the NUL characters and lone surrogates that the server refuses. */
-export function cleanNoteText(text) {
+function cleanNoteText(text) {
   return Array.from(text)
     .filter((character) => !UNSTORABLE_PATTERN.test(character))
     .join('')
     .trim();
-}
-
-export function formatLength(length) {
-  return length.toLocaleString('en-GB');
 }
 
 /** `pageCount` is undefined for an unsent note whose revision this device has not opened. */
@@ -29,7 +25,7 @@ export function createNoteSchema(pageCount) {
       .refine((text) => text !== '', 'Write something first')
       .refine(
         (text) => countCharacters(text) <= MAX_NOTE_LENGTH,
-        `A note holds up to ${formatLength(MAX_NOTE_LENGTH)} characters`,
+        `A note holds up to ${formatNumber(MAX_NOTE_LENGTH)} characters`,
       ),
     page: z
       .string()

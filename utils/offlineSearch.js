@@ -2,7 +2,7 @@ import { isFutureDate, isPastDate } from './dates';
 import {
   createPhrasePattern,
   createWordPattern,
-  cutSnippet,
+  extractSnippet,
   findBlockPage,
   findRanges,
   getBlockText,
@@ -55,7 +55,7 @@ function matchSection(section, matcher) {
 function createHit({ document, revision, section, block, patterns }) {
   const text = getBlockText(block);
   const index = Math.max(text.search(patterns[0]), 0);
-  const snippet = cutSnippet(text, index, SNIPPET_LENGTHS);
+  const snippet = extractSnippet(text, index, SNIPPET_LENGTHS);
   return {
     documentId: document.id,
     documentCode: document.code,

@@ -1,4 +1,4 @@
-const MIN_QUERY_LENGTH = 2;
+import { MIN_QUERY_LENGTH } from './search';
 
 const QUOTE_PATTERN = /^["“”]+|["“”]+$/g;
 const WORD_BREAK_PATTERN = /[\s‐-―−-]+/;
@@ -50,7 +50,7 @@ export const getRowText = ({ block, section }) =>
   block ? getBlockText(block) : getHeadingText(section);
 
 /** Returns the words around `index`, with an ellipsis for each cut. */
-export function cutSnippet(text, index, { lengthBefore, lengthAfter }) {
+export function extractSnippet(text, index, { lengthBefore, lengthAfter }) {
   const start = index > lengthBefore ? text.lastIndexOf(' ', index - lengthBefore) + 1 : 0;
   const spaceIndex = text.indexOf(' ', index + lengthAfter);
   const end = spaceIndex < 0 ? text.length : spaceIndex;

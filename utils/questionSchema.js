@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
-import { countCharacters, formatCount } from './text';
+import { countCharacters, formatCount, formatNumber } from './text';
 
-export const MIN_QUESTION_LENGTH = 3;
+const MIN_QUESTION_LENGTH = 3;
 export const MAX_QUESTION_LENGTH = 1000;
 
 function describeExcess(text) {
   const excess = formatCount(countCharacters(text) - MAX_QUESTION_LENGTH, 'character');
-  return `${excess} too long. The limit is ${MAX_QUESTION_LENGTH.toLocaleString('en-GB')}.`;
+  return `${excess} too long. The limit is ${formatNumber(MAX_QUESTION_LENGTH)}.`;
 }
 
 export const questionFormSchema = z.object({

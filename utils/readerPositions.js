@@ -16,7 +16,7 @@ const EXCERPT_LENGTH = 160;
  */
 
 /** The excerpt ends with its page or its table cell, where the PDF's text goes on differently. */
-function cutExcerpt(row, textIndex) {
+function extractExcerpt(row, textIndex) {
   const pageEnd = row.block?.pageBreaks.find((offset) => offset > textIndex) ?? Infinity;
   const text = getRowText(row).slice(textIndex, Math.min(textIndex + EXCERPT_LENGTH, pageEnd));
   return text.split(/ \| |\n/)[0];
@@ -25,7 +25,7 @@ function cutExcerpt(row, textIndex) {
 /** @returns {Position} */
 export function getRowPosition({ rows }, rowIndex, page = rows[rowIndex].page, textIndex = 0) {
   const row = rows[rowIndex];
-  return { page, rowIndex, section: row.section, excerpt: cutExcerpt(row, textIndex) };
+  return { page, rowIndex, section: row.section, excerpt: extractExcerpt(row, textIndex) };
 }
 
 /** Returns the top of a page. A page outside the revision gives the nearest one. */
@@ -40,12 +40,12 @@ export function getPagePosition({ revision, sections, rows }, requestedPage) {
 }
 
 function findSection(sections, { sectionId, sectionKey, sectionRef, page }) {
-  const namesakes = sections.filter((section) => section.sectionRef === sectionRef);
+  const sectionsWithRef = sections.filter((section) => section.sectionRef === sectionRef);
   return (
     sections.find((section) => section.id === sectionId) ??
     sections.find((section) => section.sectionKey === sectionKey) ??
-    namesakes.findLast((section) => section.page <= page) ??
-    namesakes[0]
+    sectionsWithRef.findLast((section) => section.page <= page) ??
+    sectionsWithRef[0]
   );
 }
 

@@ -14,7 +14,7 @@ export function listDocumentCopies(copies, documentId) {
 }
 
 /** A document keeps its newest revision and, of the earlier ones, the last that was downloaded. */
-export function findSurplusCopies(copies) {
+export function findEvictableCopies(copies) {
   const documentIds = new Set(copies.map(({ revision }) => revision.documentId));
   return [...documentIds].flatMap((documentId) =>
     listDocumentCopies(copies, documentId)

@@ -1,6 +1,8 @@
+export const formatNumber = (number) => number.toLocaleString('en-GB');
+
 /** Returns "1 note" or "1,200 notes". */
 export function formatCount(count, singular, plural = `${singular}s`) {
-  return `${count.toLocaleString('en-GB')} ${count === 1 ? singular : plural}`;
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
 /** Counts Unicode code points, as the server does for its limits and text ranges. */

@@ -5,12 +5,10 @@ import { httpClient } from '../../services/httpClient';
 import {
   createAccount,
   createConversation,
-  pressButton,
-  readSignInCode,
   renderSignedInApp,
   restartApp,
   setAirplaneMode,
-  typeInto,
+  signIn,
 } from '../support';
 
 async function expireSession(account) {
@@ -58,13 +56,10 @@ it('deletes the cached conversations when the session ends', async () => {
 });
 
 it('shows the next account none of the previous conversations', async () => {
-  const { email } = await createAccount();
+  const nextAccount = await createAccount();
   await expireSession(await renderAppWithConversation('Private question?'));
 
-  await typeInto('E-mail address', email);
-  await pressButton('Send code');
-  await screen.findByLabelText('Six-digit code');
-  await typeInto('Six-digit code', await readSignInCode(email));
+  await signIn(nextAccount);
 
   await screen.findByRole('tab', { name: 'Ask' });
   expect(screen.queryByText('Private question?')).toBeNull();

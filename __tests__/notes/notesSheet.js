@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { pressButton, typeInto } from '../support';
 import { openReader } from '../support/reader';
+import { postNote } from './serverNotes';
 
 export async function openSheet() {
   await pressButton('Notes');
@@ -18,4 +19,18 @@ export async function addNote(text) {
   await typeInto('Note', text);
   await pressButton('Add note');
   await screen.findByText(text);
+}
+
+/** Opens the sheet with one synced note, and returns the server's version of it. */
+export async function renderSheetWithNote(account, document, text) {
+  const note = await postNote(account, document, { text });
+  await renderSheet(account, document);
+  await screen.findByText(text);
+  return note;
+}
+
+export async function editNote(text) {
+  await pressButton('Edit note');
+  await typeInto('Note', text);
+  await pressButton('Save note');
 }

@@ -11,8 +11,7 @@ import {
   setAirplaneMode,
   typeInto,
 } from '../support';
-import { getReaderUrl } from '../support/reader';
-import { addNote, openSheet, renderSheet } from './notesSheet';
+import { addNote, editNote, renderSheet, renderSheetWithNote } from './notesSheet';
 import { insertNotes, patchNote, postNote, readServerNotes, readServerTexts } from './serverNotes';
 
 let account, part145;
@@ -20,23 +19,10 @@ let account, part145;
 const waitForServerTexts = (texts) =>
   waitFor(async () => expect(await readServerTexts(account)).toEqual(texts));
 
-async function renderSheetWithNote(text) {
-  const note = await postNote(account, part145, { text });
-  await renderSheet(account, part145);
-  await screen.findByText(text);
-  return note;
-}
-
 async function leaveForNotesTab() {
   await pressButton('Close');
   await pressButton('Back');
   await openTab('Notes');
-}
-
-async function editNote(text) {
-  await pressButton('Edit note');
-  await typeInto('Note', text);
-  await pressButton('Save note');
 }
 
 beforeEach(async () => {
@@ -44,8 +30,8 @@ beforeEach(async () => {
   part145 = await findDocument(account, 'Part-145');
 });
 
-describe('acceptance', () => {
-  it('6: a note saved on page 12 appears in the sheet and in the Notes tab', async () => {
+describe('a note', () => {
+  it('acceptance check 6: a note saved on page 12 appears in the sheet and in the Notes tab', async () => {
     await renderSheet(account, part145);
 
     await addNote('Check with QA');
@@ -56,7 +42,7 @@ describe('acceptance', () => {
     expect(screen.getByText(/· page 12$/)).toBeVisible();
   });
 
-  it('7: a note reaches a second device, and an edit there comes back', async () => {
+  it('acceptance check 7: a note reaches a second device, and an edit there comes back', async () => {
     await renderSheet(account, part145);
 
     await addNote('Check with QA');
@@ -68,7 +54,7 @@ describe('acceptance', () => {
     expect(await screen.findByText('QA agreed')).toBeVisible();
   });
 
-  it('8: a note added in airplane mode is pending, then synced', async () => {
+  it('acceptance check 8: a note added in airplane mode is pending, then synced', async () => {
     await renderSheet(account, part145);
     setAirplaneMode(true);
 
@@ -80,8 +66,8 @@ describe('acceptance', () => {
     expect(await readServerTexts(account)).toEqual(['Check with QA']);
   });
 
-  it('9: a deleted note disappears from both lists', async () => {
-    await renderSheetWithNote('Check with QA');
+  it('acceptance check 9: a deleted note disappears from both lists', async () => {
+    await renderSheetWithNote(account, part145, 'Check with QA');
 
     await pressButton('Delete note');
     await pressButton('Delete');
@@ -117,7 +103,7 @@ describe('the form', () => {
   });
 
   it('saves an edit of the text and the page', async () => {
-    await renderSheetWithNote('Original');
+    await renderSheetWithNote(account, part145, 'Original');
     await pressButton('Edit note');
     await typeInto('Note', 'Edited');
     await typeInto('Page', '3');
@@ -140,7 +126,7 @@ describe('the form', () => {
   });
 
   it('keeps the text when the device cannot store it', async () => {
-    await renderSheetWithNote('Stored');
+    await renderSheetWithNote(account, part145, 'Stored');
     await typeInto('Note', 'Not stored');
     await screen.findByLabelText('Synced');
     const multiSet = AsyncStorage.multiSet;
@@ -157,69 +143,13 @@ describe('the form', () => {
   });
 });
 
-describe('a half-typed note', () => {
-  it('survives closing the sheet', async () => {
-    await renderSheet(account, part145);
-    await typeInto('Note', 'Half a tho');
-
-    await pressButton('Close');
-    await openSheet();
-
-    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Half a tho');
-  });
-
-  it('survives a restart, with its page', async () => {
-    await renderSheet(account, part145);
-    await typeInto('Note', 'Half a tho');
-
-    await restartApp({ url: getReaderUrl(part145, { page: 3 }) });
-    await openSheet();
-
-    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Half a tho');
-    expect(screen.getByLabelText('Page')).toHaveDisplayValue('12');
-  });
-
-  it('returns after an edit of another note', async () => {
-    await renderSheetWithNote('Original');
-    await typeInto('Note', 'Half a tho');
-
-    await editNote('Edited');
-
-    expect(await screen.findByDisplayValue('Half a tho')).toBeVisible();
-  });
-
-  it('is gone once it is saved', async () => {
-    await renderSheet(account, part145);
-    await typeInto('Note', 'Half a tho');
-    await pressButton('Close');
-    await openSheet();
-    await addNote('A whole thought');
-
-    await pressButton('Close');
-    await openSheet();
-
-    expect(screen.getByLabelText('Note')).toHaveDisplayValue('');
-  });
-
-  it('is discarded only after a question', async () => {
-    await renderSheetWithNote('Original');
-    await pressButton('Edit note');
-    await typeInto('Note', 'Edited');
-
-    await pressButton('Cancel');
-    await pressButton('Keep writing');
-
-    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Edited');
-  });
-});
-
 describe('a conflict', () => {
   it.each([
     ['Keep local', ['From phone']],
     ['Keep server', ['From portal']],
     ['Keep both', ['From phone', 'From portal']],
   ])('shows both texts and is resolved by %s', async (choice, texts) => {
-    const note = await renderSheetWithNote('Original');
+    const note = await renderSheetWithNote(account, part145, 'Original');
     setAirplaneMode(true);
     await editNote('From phone');
     await screen.findByText('Pending');
@@ -235,8 +165,26 @@ describe('a conflict', () => {
   });
 });
 
+it('lists the notes of the open page first', async () => {
+  await postNote(account, part145, { text: 'Note on page 12', page: 12 });
+  await postNote(account, part145, { text: 'Note on page 3', page: 3 });
+
+  await renderSheet(account, part145);
+
+  const [firstNote] = await screen.findAllByText(/^Note on page/);
+  expect(firstNote).toHaveTextContent('Note on page 12');
+});
+
+it('does not claim that there are no notes before the first sync', async () => {
+  network.dropResponses(/^GET \/notes/);
+
+  await renderSheet(account, part145);
+
+  expect(screen.getByText(/^Notes from your other devices have not arrived yet/)).toBeVisible();
+});
+
 it('keeps a note when its deletion is cancelled', async () => {
-  await renderSheetWithNote('Check with QA');
+  await renderSheetWithNote(account, part145, 'Check with QA');
 
   await pressButton('Delete note');
   await pressButton('Cancel');

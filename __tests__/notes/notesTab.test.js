@@ -22,7 +22,7 @@ let account, part145;
 const openNotesTab = () => renderSignedInApp({ account, url: NOTES_URL });
 
 /** Leaves the app without live notices, as behind a proxy that drops WebSockets. */
-function muteLiveSocket() {
+function disableLiveSocket() {
   jest.spyOn(WebSocket.prototype, 'send').mockImplementation(() => {});
 }
 
@@ -119,6 +119,14 @@ it('does not claim that there are no notes when the first sync fails', async () 
   expect(await screen.findByText('Could not load your notes')).toBeVisible();
 });
 
+it('says offline that the notes have not reached this device yet', async () => {
+  setAirplaneMode(true);
+
+  await openNotesTab();
+
+  expect(await screen.findByText('Your notes are not on this device yet')).toBeVisible();
+});
+
 describe('a change on another device', () => {
   let note;
 
@@ -147,7 +155,7 @@ describe('a change on another device', () => {
   });
 
   it('appears on pull-to-refresh', async () => {
-    muteLiveSocket();
+    disableLiveSocket();
     await openTabWithNote();
     await patchNote(account, note, 'Edited');
 
@@ -157,7 +165,7 @@ describe('a change on another device', () => {
   });
 
   it('appears when the app returns to the foreground', async () => {
-    muteLiveSocket();
+    disableLiveSocket();
     await openTabWithNote();
     await patchNote(account, note, 'Edited');
 

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createAccount, devApi, findDocument, pressButton, renderSignedInApp } from '../support';
-import { expectReaderAt } from '../support/reader';
+import { createAccount, findDocument, pressButton, renderSignedInApp } from '../support';
+import { fetchChanges } from '../support/library';
+import { expectReaderAt, fetchSection, findPageIndicator, publishEdition } from '../support/reader';
 import { renderSheet } from './notesSheet';
 import { postNote } from './serverNotes';
 
@@ -10,22 +11,20 @@ const MOVED_RULE = 'ORO.FTL.205';
 
 let account, earlierDocument, currentDocument, changes;
 
-async function findSection({ currentRevision }, sectionRef) {
-  const { data: contents } = await account.api.get(`/revisions/${currentRevision.id}/sections`);
-  return contents.find((section) => section.sectionRef === sectionRef);
-}
-
 async function postNoteOnRule(document, sectionRef) {
-  const { id: sectionId, page } = await findSection(document, sectionRef);
+  const { id: sectionId, page } = await fetchSection(
+    account,
+    document.currentRevision.id,
+    sectionRef,
+  );
   return postNote(account, document, { text: 'Audit finding closed', sectionId, page });
 }
 
 beforeAll(async () => {
-  const reader = await createAccount();
-  earlierDocument = await findDocument(reader, 'Part-ORO');
-  await devApi.post('/dev/editions');
-  currentDocument = await findDocument(reader, 'Part-ORO');
-  changes = (await reader.api.get(`/revisions/${currentDocument.currentRevision.id}/changes`)).data;
+  const setupAccount = await createAccount();
+  earlierDocument = await findDocument(setupAccount, 'Part-ORO');
+  currentDocument = await publishEdition(setupAccount);
+  changes = await fetchChanges(setupAccount, currentDocument);
 });
 
 beforeEach(async () => {
@@ -46,7 +45,7 @@ it('marks a note from an earlier revision, and links to that revision', async ()
 
 it('links to the page where the rule now is', async () => {
   await postNoteOnRule(earlierDocument, MOVED_RULE);
-  const { page } = await findSection(currentDocument, MOVED_RULE);
+  const { page } = await fetchSection(account, currentDocument.currentRevision.id, MOVED_RULE);
   await renderSignedInApp({ account, url: 'readback://notes' });
   expect(await screen.findByText(/^Rule unchanged/)).toBeVisible();
 
@@ -73,4 +72,16 @@ it('opens the Reader at the page of a tapped note', async () => {
   fireEvent.press(await screen.findByText('Check with QA'));
 
   await expectReaderAt('Part-ORO', 7);
+});
+
+it('opens the Reader at the rule of a tapped note, also below another rule on its page', async () => {
+  const { id } = currentDocument.currentRevision;
+  const { data: contents } = await account.api.get(`/revisions/${id}/sections`);
+  const { sectionRef } = contents.find(({ page }, index) => page === contents[index - 1]?.page);
+  await postNoteOnRule(currentDocument, sectionRef);
+  await renderSignedInApp({ account, url: 'readback://notes' });
+
+  fireEvent.press(await screen.findByText('Audit finding closed'));
+
+  expect((await findPageIndicator()).props.accessibilityLabel).toContain(`, ${sectionRef},`);
 });

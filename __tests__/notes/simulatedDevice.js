@@ -140,3 +140,10 @@ export const runInFlight = (action) => async (send, request, index) => {
     if (index === 0) await action();
   }
 };
+
+export async function syncInOrder(...devices) {
+  for (const device of devices) expect(await device.sync()).toBe(true);
+}
+
+/** Returns the `summary` of a device whose notes have these texts and are synced. */
+export const toSynced = (...texts) => texts.map((text) => [text, 'synced']);

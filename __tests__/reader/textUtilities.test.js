@@ -4,7 +4,7 @@ import { searchSections } from '../../utils/offlineSearch';
 import { listSubpartPaths } from '../../utils/outline';
 import { findFrameIndex, layOutPages } from '../../utils/pageLayout';
 import { createPhrasePattern, findBlockPage, findRanges } from '../../utils/plainMatching';
-import { findSurplusCopies } from '../../utils/revisions';
+import { findEvictableCopies } from '../../utils/revisions';
 import { buildTextRows } from '../../utils/textRows';
 
 function createBlock(marker, depth, text, details) {
@@ -171,5 +171,5 @@ it('keeps the newest revision and the earlier one that was downloaded last', () 
   });
   const copies = [createCopy('2026', '01'), createCopy('2025', '02'), createCopy('2024', '03')];
 
-  expect(findSurplusCopies(copies)).toEqual([copies[1]]);
+  expect(findEvictableCopies(copies)).toEqual([copies[1]]);
 });

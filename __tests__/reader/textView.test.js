@@ -2,13 +2,14 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 import { Share, StyleSheet } from 'react-native';
 
-import { pressButton, restartApp } from '../support';
+import { createAccount, findDocument, pressButton, restartApp } from '../support';
 import {
   expectReaderAt,
   expectTopRow,
   findPageIndicator,
   getReaderUrl,
   openReader,
+  publishEdition,
 } from '../support/reader';
 
 const ROW_HEIGHT = 100;
@@ -199,6 +200,29 @@ describe('quoting', () => {
     expect(await Clipboard.getStringAsync()).toMatch(
       /^\(a\) Each maintenance organisation .*\n {2}\[…\]\n {2}2\. sets and champions/,
     );
+  });
+
+  it('says that the edition of a copied rule is superseded', async () => {
+    const account = await createAccount();
+    const { id: revisionId } = (await findDocument(account, 'Part-ORO')).currentRevision;
+    await publishEdition(account);
+    await openText({ account, code: 'Part-ORO', revisionId, sectionRef: 'ORO.FTL.205' });
+    await pressButton('Quote ORO.FTL.205');
+
+    await pressButton('Copy with citation');
+
+    await screen.findByText('Copied');
+    expect(await Clipboard.getStringAsync()).toContain('edition (superseded), Part-ORO');
+  });
+
+  it('copies a table', async () => {
+    await openText({ code: 'Part-ORO', sectionRef: 'ORO.FTL.205', blockIndex: 6 });
+    fireEvent.press((await screen.findAllByText('Quote the table'))[0]);
+
+    await pressButton('Copy with citation');
+
+    await screen.findByText('Copied');
+    expect(await Clipboard.getStringAsync()).toContain('0600–1329 | 13:00');
   });
 
   it('shares a clause with the book, edition, rule, paragraph and printed page', async () => {

@@ -6,9 +6,10 @@ import App from '../../App';
 import { PERSIST_INTERVAL_MS } from '../../services/queryCache';
 import { saveSession } from '../../services/sessionStorage';
 import { setConnected } from './native/netInfo';
-import { createAccount, network } from './server';
+import { createAccount, network, readSignInCode } from './server';
 
 const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
+const TABLET_WINDOW = { width: 1280, height: 800, scale: 2, fontScale: 1 };
 
 configure({ asyncUtilTimeout: 20_000 });
 
@@ -42,6 +43,10 @@ export async function restartApp(options) {
   await renderApp(options);
 }
 
+export function setTabletWindow() {
+  Dimensions.set({ window: TABLET_WINDOW, screen: TABLET_WINDOW });
+}
+
 export function setAirplaneMode(isOn) {
   network.setReachable(!isOn);
   act(() => setConnected(!isOn));
@@ -68,4 +73,20 @@ export async function openTab(name) {
 
 export async function typeInto(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Signs an existing account in from the Sign-in screen. */
+export async function signIn({ email }) {
+  await typeInto('E-mail address', email);
+  await pressButton('Send code');
+  await screen.findByLabelText('Six-digit code');
+  await typeInto('Six-digit code', await readSignInCode(email));
+}
+
+/** Signs out from a tab screen. */
+export async function signOut() {
+  await pressButton('Settings');
+  await pressButton('Sign out');
+  await pressButton(/^(Yes, sign out|Sign out anyway)$/);
+  await screen.findByLabelText('E-mail address');
 }

@@ -7,7 +7,8 @@ export class NetworkProxy {
   sockets = new Set();
   requests = [];
   isReachable = true;
-  dropPatterns = [];
+  /** `{pattern, isRepeated}` of the requests whose responses are dropped. */
+  dropRules = [];
 
   /** Returns the address that the app must use. */
   async start(serverUrl) {
@@ -48,9 +49,9 @@ export class NetworkProxy {
   /** Returns whether the response to `request` must be dropped. */
   recordRequest(request) {
     this.requests.push(request);
-    const patternIndex = this.dropPatterns.findIndex((pattern) => pattern.test(request));
-    if (patternIndex >= 0) this.dropPatterns.splice(patternIndex, 1);
-    return patternIndex >= 0;
+    const rule = this.dropRules.find(({ pattern }) => pattern.test(request));
+    if (rule && !rule.isRepeated) this.dropRules.splice(this.dropRules.indexOf(rule), 1);
+    return rule !== undefined;
   }
 
   /** With false, cuts the open connections and refuses new ones. */
@@ -61,7 +62,12 @@ export class NetworkProxy {
 
   /** The server handles the next request that matches, and its response is lost. */
   dropNextResponse(pattern) {
-    this.dropPatterns.push(pattern);
+    this.dropRules.push({ pattern, isRepeated: false });
+  }
+
+  /** Drops the response to every request that matches, until the test ends. */
+  dropResponses(pattern) {
+    this.dropRules.push({ pattern, isRepeated: true });
   }
 
   /** Returns this test's requests that match, as "POST /notes". */
@@ -72,7 +78,7 @@ export class NetworkProxy {
   reset() {
     this.isReachable = true;
     this.requests = [];
-    this.dropPatterns = [];
+    this.dropRules = [];
   }
 
   async stop() {

@@ -10,9 +10,12 @@ import { resetPushDevice } from './native/notifications';
 import { secrets } from './native/secureStore';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
-jest.mock('react-native-keyboard-controller', () =>
-  require('react-native-keyboard-controller/jest'),
-);
+jest.mock('react-native-keyboard-controller', () => ({
+  ...require('react-native-keyboard-controller/jest'),
+  // Named host components, so that a test can find them among an element's ancestors.
+  KeyboardAvoidingView: 'KeyboardAvoidingView',
+  KeyboardStickyView: 'KeyboardStickyView',
+}));
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
@@ -37,6 +40,13 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
 }));
+
+// Importing @react-navigation/stack prints this in every test file. Other warnings still show.
+const IGNORED_WARNING_PATTERN = /^InteractionManager has been deprecated/;
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!IGNORED_WARNING_PATTERN.test(message)) printWarning(message, ...details);
+};
 
 globalThis.XMLHttpRequest = XMLHttpRequest;
 globalThis.WebSocket = WebSocket;

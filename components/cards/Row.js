@@ -13,7 +13,6 @@ import { Card } from './Card';
 /** A line of a card. A pressable row shows a chevron unless `trailing` replaces it. */
 export function Row({
   icon,
-  iconColor,
   title,
   titleLineCount,
   titleAccessory,
@@ -29,7 +28,7 @@ export function Row({
 
   return (
     <Container style={[styles.row, style]} {...props}>
-      {icon && !isLargeText && <IconDisc icon={icon} color={iconColor} />}
+      {icon && !isLargeText && <IconDisc icon={icon} />}
       <View style={styles.text}>
         <View style={styles.titleRow}>
           <AppText variant="bodyStrong" numberOfLines={titleLineCount} style={styles.title}>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { CHANGE_TYPES } from '../../utils/changes';
 import { formatDate, isFutureDate } from '../../utils/dates';
+import { getNoteLocation } from '../../utils/noteGroups';
 import { layout, spacing } from '../../utils/theme';
 import { ApplicabilityBadge } from '../blocks';
 import { CitationChip } from '../buttons';
@@ -72,18 +73,18 @@ function ChangeTitle({ change: { sectionTitle, titleDiff } }) {
   return Boolean(sectionTitle) && <AppText variant="bodyStrong">{sectionTitle}</AppText>;
 }
 
-function NoteRow({ note: { text, revisionId, page }, onOpenLocation }) {
+function NoteRow({ note, onOpenLocation }) {
   return (
     <View style={styles.note}>
       <Divider />
       <Row
         icon="pencil"
         title="You have a note on this rule"
-        onPress={() => onOpenLocation({ revisionId, page })}
+        onPress={() => onOpenLocation(getNoteLocation(note))}
         style={styles.noteRow}
       >
         <AppText variant="caption" color="textMuted" numberOfLines={2}>
-          {text}
+          {note.text}
         </AppText>
       </Row>
     </View>

@@ -14,12 +14,12 @@ const PULSE_DURATION_MS = 800;
 const DIMMED_OPACITY = 0.45;
 const DISC_SIZE = 40;
 
-export function Skeleton({ width = '100%', height = 12, style }) {
+function Skeleton({ width = '100%', height = 12, style }) {
   return <View style={[styles.shape, { width, height }, style]} />;
 }
 
 /** Pulses its skeletons together, and announces them as one busy element. */
-export function SkeletonGroup({ label = 'Loading', style, children }) {
+function SkeletonGroup({ label = 'Loading', style, children }) {
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 

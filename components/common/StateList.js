@@ -10,6 +10,10 @@ import { ErrorState } from './ErrorState';
 import { ListSkeleton } from './Skeleton';
 
 const INITIAL_ITEM_COUNT = 20;
+const OFFLINE_TEXT = {
+  title: 'Not available offline',
+  message: 'This loads as soon as you are connected again.',
+};
 
 /**
  * A virtualised list with its loading, error, offline, empty, refreshing and paging states.
@@ -21,6 +25,7 @@ export function StateList({
   empty,
   skeleton = <ListSkeleton />,
   errorTitle,
+  offlineText,
   onRefresh = query?.refetch,
   gap = spacing.md,
   contentContainerStyle,
@@ -65,7 +70,9 @@ export function StateList({
           />
         )
       }
-      ListEmptyComponent={<ListPlaceholder {...{ query, empty, skeleton, errorTitle }} />}
+      ListEmptyComponent={
+        <ListPlaceholder {...{ query, empty, skeleton, errorTitle, offlineText }} />
+      }
       ListFooterComponent={
         <>
           {query && <ListStatus query={query} />}
@@ -83,23 +90,16 @@ export function StateList({
   );
 }
 
-function ListPlaceholder({ query, empty = null, skeleton, errorTitle }) {
+function ListPlaceholder({ query, empty = null, ...placeholderProps }) {
   if (!query || query.data !== undefined) return empty;
-  return <QueryPlaceholder query={query} skeleton={skeleton} errorTitle={errorTitle} />;
+  return <QueryPlaceholder query={query} {...placeholderProps} />;
 }
 
 /** What stands in for a query that has no data yet: offline, failed or loading. */
-export function QueryPlaceholder({ query, skeleton, errorTitle }) {
+export function QueryPlaceholder({ query, skeleton, errorTitle, offlineText = OFFLINE_TEXT }) {
   const isOnline = useIsOnline();
   if (!isOnline) {
-    return (
-      <EmptyState
-        icon="cloud-offline-outline"
-        iconColor="warning"
-        title="Not available offline"
-        message="This loads as soon as you are connected again."
-      />
-    );
+    return <EmptyState icon="cloud-offline-outline" iconColor="warning" {...offlineText} />;
   }
   if (query.isError) {
     return <ErrorState title={errorTitle} error={query.error} onRetry={query.refetch} />;

@@ -1,5 +1,6 @@
 import { useEffect, useId } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -38,14 +39,17 @@ export function ToastHost() {
   }
 
   return (
-    <View style={[styles.host, { bottom: bottom + BOTTOM_OFFSET }]}>
+    <KeyboardStickyView
+      offset={{ opened: bottom + BOTTOM_OFFSET - spacing.lg }}
+      style={[styles.host, { bottom: bottom + BOTTOM_OFFSET }]}
+    >
       <Animated.View role="status" entering={FadeInDown.duration(motion.fast)} style={styles.toast}>
         <AppText variant="captionStrong" style={styles.message}>
           {toast.message}
         </AppText>
         {toast.onAction && <TextLink label={toast.actionLabel} onPress={runAction} />}
       </Animated.View>
-    </View>
+    </KeyboardStickyView>
   );
 }
 

@@ -16,6 +16,6 @@ export { OfflineStrip } from './OfflineStrip';
 export { Screen } from './Screen';
 export { SectionHeading } from './SectionHeading';
 export { SectionKindLabel } from './SectionKindLabel';
-export { ListSkeleton, Skeleton, SkeletonGroup } from './Skeleton';
+export { ListSkeleton } from './Skeleton';
 export { QueryPlaceholder, StateList } from './StateList';
 export { ToastHost } from './ToastHost';

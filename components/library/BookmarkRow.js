@@ -1,12 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useBookmarkActions } from '../../hooks/useBookmarks';
 import { useContents } from '../../hooks/useContents';
-import { getBookmarkLocation, locateBookmark } from '../../utils/bookmarks';
+import { formatBookmarkTitle, getBookmarkLocation, locateBookmark } from '../../utils/bookmarks';
 import { layout, spacing } from '../../utils/theme';
-import { IconButton } from '../buttons';
 import { Row } from '../cards';
 import { AppText, Badge } from '../common';
+import { RemoveBookmarkButton } from './RemoveBookmarkButton';
 
 const STATUS_BADGES = {
   unknown: { label: 'From earlier revision', tone: 'future' },
@@ -30,11 +29,9 @@ function describeLocation(bookmark, { status, page }, revisionLabel) {
 }
 
 export function BookmarkRow({ bookmark, document, onOpenLocation }) {
-  const { removeBookmark } = useBookmarkActions();
   const { documentId, revisionId, page, section } = bookmark;
   const location = useCurrentLocation(bookmark, document.currentRevision.id);
   const badge = STATUS_BADGES[location.status];
-  const title = section?.ref ?? `Page ${page}`;
 
   // A removed rule can be read only in the bookmark's own revision.
   const destination =
@@ -45,7 +42,7 @@ export function BookmarkRow({ bookmark, document, onOpenLocation }) {
   return (
     <View style={layout.row}>
       <Row
-        title={title}
+        title={formatBookmarkTitle(bookmark)}
         titleAccessory={badge && <Badge {...badge} />}
         trailing={null}
         onPress={() => onOpenLocation(destination)}
@@ -60,14 +57,7 @@ export function BookmarkRow({ bookmark, document, onOpenLocation }) {
           {document.code} · {describeLocation(bookmark, location, document.currentRevision.label)}
         </AppText>
       </Row>
-      <IconButton
-        icon="trash-outline"
-        label={`Remove the bookmark on ${title}`}
-        size={20}
-        color="textMuted"
-        onPress={() => removeBookmark(bookmark)}
-        style={styles.remove}
-      />
+      <RemoveBookmarkButton bookmark={bookmark} style={styles.remove} />
     </View>
   );
 }

@@ -6,3 +6,4 @@ export { NoFollowsState } from './NoFollowsState';
 export { ProgressRing } from './ProgressRing';
 export { ReadingShortcuts } from './ReadingShortcuts';
 export { RemoveDownloadDialog } from './RemoveDownloadDialog';
+export { RemoveBookmarkButton } from './RemoveBookmarkButton';

@@ -6,7 +6,7 @@ import { Button } from '../buttons/Button';
 import { AppText } from '../common/AppText';
 import { ModalFrame } from './ModalFrame';
 
-/** `error` is the failure of the confirmed action: an Error, or a sentence for the user. */
+/** `error` is the failure of the confirmed action. */
 export function ConfirmDialog({
   isVisible,
   title,
@@ -33,7 +33,7 @@ export function ConfirmDialog({
             {children}
             {Boolean(error) && (
               <AppText variant="caption" color="danger" role="alert">
-                {typeof error === 'string' ? error : getErrorMessage(error)}
+                {getErrorMessage(error)}
               </AppText>
             )}
             <View style={styles.actions}>

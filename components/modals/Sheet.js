@@ -28,7 +28,7 @@ export function Sheet({ isVisible, ...panelProps }) {
 }
 
 function SheetPanel({ title, onClose, isScrollable = true, isTall = false, children }) {
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   const { isWide } = useWindowLayout();
   const offset = useSharedValue(ENTRY_OFFSET);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
@@ -49,7 +49,13 @@ function SheetPanel({ title, onClose, isScrollable = true, isTall = false, child
   const bodyStyle = [styles.body, { paddingBottom: bottom + spacing.lg }];
 
   return (
-    <View style={[styles.frame, { paddingTop: top + spacing.xxl }, isWide && styles.wideFrame]}>
+    <View
+      style={[
+        styles.frame,
+        { paddingTop: top + spacing.xxl, paddingLeft: left, paddingRight: right },
+        isWide && styles.wideFrame,
+      ]}
+    >
       <Animated.View
         accessibilityViewIsModal
         onAccessibilityEscape={onClose}

@@ -5,8 +5,9 @@ import { useNoteEditor } from '../../hooks/useNoteEditor';
 import {
   reportStorageFailure,
   useAreNotesLoaded,
+  useHasSyncedNotes,
   useNoteActions,
-  useNotes,
+  usePageFirstNotes,
 } from '../../hooks/useNotes';
 import { formatNotePreview } from '../../utils/noteText';
 import { spacing } from '../../utils/theme';
@@ -32,7 +33,8 @@ export function DocumentNotes(props) {
 }
 
 function LoadedDocumentNotes({ document, revision, page, section, listStyle, onOpenLocation }) {
-  const notes = useNotes(document.id);
+  const notes = usePageFirstNotes(document.id, revision.id, page);
+  const hasSynced = useHasSyncedNotes();
   const { deleteNote } = useNoteActions();
   const editor = useNoteEditor({ document, revision, page, section });
   const [noteToDelete, setNoteToDelete] = useState(null);
@@ -56,10 +58,14 @@ function LoadedDocumentNotes({ document, revision, page, section, listStyle, onO
         keyExtractor={(note) => note.id}
         keyboardShouldPersistTaps="handled"
         indicatorStyle="white"
+        // Android detaches clipped rows by default, and a detached form cannot take the focus.
+        removeClippedSubviews={false}
         ListHeaderComponent={<NoteForm editor={editor} revision={revision} />}
         ListEmptyComponent={
           <AppText variant="caption" color="textMuted" style={styles.empty}>
-            No notes on {document.code} yet. Notes are private and appear on all your devices.
+            {hasSynced
+              ? `No notes on ${document.code} yet. Notes are private and appear on all your devices.`
+              : 'Notes from your other devices have not arrived yet. You can write one now.'}
           </AppText>
         }
         renderItem={({ item: note }) => (

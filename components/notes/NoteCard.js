@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { reportStorageFailure, useNoteActions } from '../../hooks/useNotes';
-import { formatNoteLocation } from '../../utils/noteGroups';
+import { formatNoteLocation, getNoteLocation } from '../../utils/noteGroups';
 import { formatNotePreview } from '../../utils/noteText';
 import { colors, layout, spacing } from '../../utils/theme';
 import { IconButton, TextLink, Touchable } from '../buttons';
@@ -18,8 +18,7 @@ export function NoteCard({ note, revision, isRaised, isEdited, onOpenLocation, o
   const { retryNote } = useNoteActions();
   const [isExpanded, setIsExpanded] = useState(false);
   const preview = formatNotePreview(note.text);
-  const { documentId, revisionId, page } = note;
-  const openNote = () => onOpenLocation({ documentId, revisionId, page });
+  const openNote = () => onOpenLocation(getNoteLocation(note));
 
   return (
     <Card isRaised={isRaised} style={isEdited && styles.editedCard}>

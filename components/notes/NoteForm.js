@@ -3,8 +3,8 @@ import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { useWindowLayout } from '../../hooks/useWindowLayout';
-import { formatLength, MAX_NOTE_LENGTH } from '../../utils/noteText';
-import { countCharacters } from '../../utils/text';
+import { MAX_NOTE_LENGTH } from '../../utils/noteText';
+import { countCharacters, formatNumber } from '../../utils/text';
 import { colors, layout, spacing } from '../../utils/theme';
 import { Button, TextLink } from '../buttons';
 import { AppText } from '../common';
@@ -71,7 +71,7 @@ export function NoteForm({ editor, revision }) {
           color={length > MAX_NOTE_LENGTH ? 'danger' : 'warning'}
           style={styles.counter}
         >
-          {formatLength(length)} / {formatLength(MAX_NOTE_LENGTH)}
+          {formatNumber(length)} / {formatNumber(MAX_NOTE_LENGTH)}
         </AppText>
       )}
       <View style={styles.controls}>

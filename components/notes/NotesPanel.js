@@ -1,5 +1,8 @@
 import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
+import { useAndroidBack } from '../../hooks/useAndroidBack';
+import { useScreenInsets } from '../../hooks/useScreenInsets';
 import { colors, layout, spacing } from '../../utils/theme';
 import { IconButton } from '../buttons';
 import { AppText } from '../common';
@@ -7,18 +10,21 @@ import { DocumentNotes } from './DocumentNotes';
 
 /** The notes of the open document, beside the page. Takes the props of `DocumentNotes`. */
 export function NotesPanel({ onClose, ...notesProps }) {
+  const { bottom } = useScreenInsets();
   const title = `Notes on ${notesProps.document.code}`;
+  useAndroidBack(onClose);
+
   return (
-    <View role="complementary" aria-label={title} style={styles.panel}>
+    <View role="complementary" aria-label={title} style={[styles.panel, { paddingBottom: bottom }]}>
       <View style={styles.titleRow}>
         <AppText variant="heading" role="heading" aria-level={2} style={layout.fill}>
           {title}
         </AppText>
         <IconButton icon="close" label="Close notes" onPress={onClose} />
       </View>
-      <View style={styles.body}>
+      <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.body}>
         <DocumentNotes {...notesProps} />
-      </View>
+      </KeyboardAvoidingView>
     </View>
   );
 }

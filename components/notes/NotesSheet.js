@@ -7,7 +7,7 @@ const MAX_HEIGHT_RATIO = 0.56;
 const MIN_HEIGHT = 380;
 
 /** The notes of the open document, over the Reader. Takes the props of `DocumentNotes`. */
-export function NotesSheet({ visible, onClose, onOpenLocation, ...notesProps }) {
+export function NotesSheet({ isVisible, onClose, onOpenLocation, ...notesProps }) {
   const { height, isLargeText } = useWindowLayout();
   const maxHeight = isLargeText ? height : Math.max(height * MAX_HEIGHT_RATIO, MIN_HEIGHT);
 
@@ -18,7 +18,7 @@ export function NotesSheet({ visible, onClose, onOpenLocation, ...notesProps }) 
 
   return (
     <Sheet
-      isVisible={visible}
+      isVisible={isVisible}
       title={`Notes on ${notesProps.document.code}`}
       isScrollable={false}
       onClose={onClose}

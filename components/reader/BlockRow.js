@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { findRanges, getTableRowText } from '../../utils/plainMatching';
 import { colors, layout, spacing } from '../../utils/theme';
@@ -38,14 +38,9 @@ export const BlockRow = memo(function BlockRow({
   const { block } = row;
   const sourceAct = findOwnSourceAct(row);
 
-  return (
-    // Not one accessible element, so that a screen reader reaches the links and the table cells.
-    <Pressable
-      accessible={false}
-      tabIndex={-1}
-      onPress={() => onSelect(row)}
-      style={[layout.content, styles.row, isSelected && styles.selectedRow]}
-    >
+  const style = [layout.content, styles.row, isSelected && styles.selectedRow];
+  const content = (
+    <>
       {Boolean(sourceAct) && (
         <AppText variant="footnote" color="textMuted" style={styles.sourceAct}>
           {sourceAct}
@@ -57,14 +52,30 @@ export const BlockRow = memo(function BlockRow({
         onOpenPage={onOpenPage}
         {...viewProps}
       />
-      {block.kind === 'table' && (
-        // The text view repeats a merged cell in each of its rows and columns, and a form loses its shape.
-        <TextLink
-          label={`See the table on page ${block.page}`}
-          onPress={() => onOpenPage(block.page)}
-          style={styles.tableLink}
-        />
-      )}
+    </>
+  );
+
+  // On a phone, a scroll view cannot scroll while a Pressable around it holds the touch.
+  if (block.kind === 'table') {
+    return (
+      <View style={style}>
+        {content}
+        <View style={styles.tableLinks}>
+          <TextLink label="Quote the table" onPress={() => onSelect(row)} />
+          {/* The text view repeats a merged cell in each of its rows and columns. */}
+          <TextLink
+            label={`See the table on page ${block.page}`}
+            onPress={() => onOpenPage(block.page)}
+          />
+        </View>
+      </View>
+    );
+  }
+
+  return (
+    // Not one accessible element, so that a screen reader reaches the links.
+    <Pressable accessible={false} tabIndex={-1} onPress={() => onSelect(row)} style={style}>
+      {content}
     </Pressable>
   );
 });
@@ -72,6 +83,13 @@ export const BlockRow = memo(function BlockRow({
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.xl, paddingVertical: 6, cursor: 'auto' },
   selectedRow: { backgroundColor: colors.surfaceRaised },
-  tableLink: { alignSelf: 'flex-end' },
+  tableLinks: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.lg,
+    rowGap: spacing.xxl,
+    marginTop: spacing.sm,
+  },
   sourceAct: { marginBottom: spacing.xs, textAlign: 'right' },
 });

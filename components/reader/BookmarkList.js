@@ -1,10 +1,10 @@
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { useBookmarkActions } from '../../hooks/useBookmarks';
+import { formatBookmarkTitle } from '../../utils/bookmarks';
 import { layout, spacing } from '../../utils/theme';
-import { IconButton } from '../buttons';
 import { Row } from '../cards';
 import { Badge, Divider } from '../common';
+import { RemoveBookmarkButton } from '../library';
 
 const STATUS_BADGES = {
   changed: { label: 'Rule changed', tone: 'warning' },
@@ -18,30 +18,21 @@ function getDestination({ documentId, revisionId, page, section, location }) {
 }
 
 export function BookmarkList({ bookmarks, onOpenLocation }) {
-  const { removeBookmark } = useBookmarkActions();
-
   function renderBookmark({ item: bookmark }) {
     const { section, location } = bookmark;
     const pageLabel = location.page && `Page ${location.page}`;
-    const title = section?.ref ?? `Page ${bookmark.page}`;
     const badge = STATUS_BADGES[location.status];
     return (
       <View style={layout.row}>
         <Row
-          title={title}
+          title={formatBookmarkTitle(bookmark)}
           titleAccessory={badge && <Badge {...badge} />}
           subtitle={section && [pageLabel, section.title].filter(Boolean).join(' · ')}
           trailing={null}
           onPress={() => onOpenLocation(getDestination(bookmark))}
           style={styles.row}
         />
-        <IconButton
-          icon="trash-outline"
-          label={`Remove the bookmark on ${title}`}
-          size={20}
-          color="textMuted"
-          onPress={() => removeBookmark(bookmark)}
-        />
+        <RemoveBookmarkButton bookmark={bookmark} />
       </View>
     );
   }

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useSharing } from '../../hooks/useSharing';
 import { formatQuote, formatReference } from '../../utils/citations';
 
@@ -13,16 +14,20 @@ import { CONTROLS_HEIGHT } from './ReaderControls';
 export function ClauseBar({ document, revision, row, clause, onClose }) {
   const { bottom } = useSafeAreaInsets();
   const { copyText, shareText } = useSharing();
+  const { currentRevision } = document;
   const { section, blockIndex } = row;
   const { page } = section.blocks[blockIndex] ?? section;
   const source = {
     ...clause,
     bookTitle: revision.bookTitle,
     revisionLabel: revision.label,
+    supersededBy: revision.id === currentRevision.id ? null : currentRevision.label,
     documentCode: document.code,
     sectionRef: section.sectionRef,
     bookPage: revision.bookPages[page - 1],
   };
+
+  useAndroidBack(onClose);
 
   function sendQuote(send) {
     send(formatQuote(source));

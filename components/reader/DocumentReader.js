@@ -128,7 +128,7 @@ export function DocumentReader({ document, content, params, onRetry }) {
         )}
       </View>
 
-      {!isWide && <NotesSheet visible={areNotesOpen} {...notesProps} />}
+      {!isWide && <NotesSheet isVisible={areNotesOpen} {...notesProps} />}
       <ContentsSheet
         {...getSheetProps('contents')}
         content={content}

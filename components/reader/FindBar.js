@@ -1,30 +1,16 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { findRanges } from '../../utils/plainMatching';
+import { MAX_QUERY_LENGTH } from '../../utils/search';
 import { colors, layout, sizes, spacing, typography } from '../../utils/theme';
 import { IconButton } from '../buttons';
 import { AppText, HighlightedText } from '../common';
 import { Input } from '../inputs';
 
-const MAX_QUERY_LENGTH = 200;
 const SNIPPET_LINE_COUNT = 2;
-
-function useAndroidBack(onBack) {
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android') return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onBack();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onBack]),
-  );
-}
 
 /** Takes the bar's place. A phone's PDF viewer cannot highlight, so `hasSnippet` quotes the match. */
 export function FindBar({ find, hasSnippet }) {
@@ -32,7 +18,7 @@ export function FindBar({ find, hasSnippet }) {
   const { query, pattern, matchIndex, matchCount, snippet } = find;
   useAndroidBack(find.close);
 
-  function step(showMatch) {
+  function goToMatch(showMatch) {
     if (Platform.OS !== 'web') Keyboard.dismiss();
     showMatch();
   }
@@ -81,13 +67,13 @@ export function FindBar({ find, hasSnippet }) {
           icon="chevron-up"
           label="Previous match"
           disabled={matchCount === 0}
-          onPress={() => step(find.showPrevious)}
+          onPress={() => goToMatch(find.showPrevious)}
         />
         <IconButton
           icon="chevron-down"
           label="Next match"
           disabled={matchCount === 0}
-          onPress={() => step(find.showNext)}
+          onPress={() => goToMatch(find.showNext)}
         />
       </View>
       {hasSnippet && Boolean(snippet) && <Snippet text={snippet} pattern={pattern} />}

@@ -8,11 +8,11 @@ export function PdfPane({ content, onRetry, ...viewProps }) {
   const [hasFailed, setHasFailed] = useState(false);
   const handleError = useCallback(() => setHasFailed(true), []);
 
-  async function retry() {
+  async function retryDownload() {
     await onRetry();
     setHasFailed(false);
   }
 
-  if (hasFailed) return <DocumentUnavailable failure="damaged" onRetry={retry} />;
+  if (hasFailed) return <DocumentUnavailable failure="damaged" onRetry={retryDownload} />;
   return <PdfView source={content.pdfSource} onError={handleError} {...viewProps} />;
 }

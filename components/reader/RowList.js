@@ -9,7 +9,8 @@ import { AnchoredScrollView } from './AnchoredScrollView';
 
 // A row counts as read once less than this much of it shows.
 const READING_LINE_OFFSET = 24;
-const SCROLL_EVENT_INTERVAL_MS = 32;
+// A phone throttles longer intervals by dropping events, the last of a scroll among them.
+const SCROLL_EVENT_INTERVAL_MS = 16;
 
 /** Shows `target.rowIndex` at its top whenever `target` is a new object. */
 export function RowList({ rows, target, ...windowProps }) {
@@ -81,8 +82,9 @@ function RowWindow({ rows, chunkStarts, initialIndex, viewportHeight, renderRow,
     <AnchoredScrollView
       testID="text-view"
       aria-label="Document text"
-      // The bar would show the position among the rendered rows, not in the document.
+      // Both would refer to the rendered rows, not to the document.
       showsVerticalScrollIndicator={false}
+      scrollsToTop={false}
       keyboardDismissMode="on-drag"
       scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
       onScroll={handleScroll}

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useCountdown } from '../../hooks/useCountdown';
 import { useRequestCode, useVerifyCode } from '../../hooks/useSignIn';
 import { showToast } from '../../stores/toastStore';
@@ -15,7 +16,7 @@ import { SignInError } from './SignInError';
 export function CodeStep({ email, resendAt, onCodeSent, onChangeEmail }) {
   const verifyCode = useVerifyCode();
   const requestCode = useRequestCode();
-  const secondsLeft = useCountdown(resendAt);
+  const remainingSeconds = useCountdown(resendAt);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(codeFormSchema),
     reValidateMode: 'onSubmit',
@@ -23,6 +24,8 @@ export function CodeStep({ email, resendAt, onCodeSent, onChangeEmail }) {
   });
   const { field, fieldState } = useController({ control, name: 'code' });
   const isCodeRefused = verifyCode.error?.code === 'invalid_code';
+
+  useAndroidBack(onChangeEmail);
 
   const submitCode = handleSubmit(({ code }) => {
     if (!verifyCode.isPending) verifyCode.mutate({ email, code });
@@ -69,8 +72,8 @@ export function CodeStep({ email, resendAt, onCodeSent, onChangeEmail }) {
       <View style={styles.links}>
         <TextLink label="Change address" onPress={onChangeEmail} />
         <TextLink
-          label={secondsLeft > 0 ? `Resend in ${secondsLeft} s` : 'Resend code'}
-          disabled={secondsLeft > 0 || requestCode.isPending}
+          label={remainingSeconds > 0 ? `Resend in ${remainingSeconds} s` : 'Resend code'}
+          disabled={remainingSeconds > 0 || requestCode.isPending}
           onPress={resendCode}
         />
       </View>

@@ -38,15 +38,17 @@ function toNote(record) {
   return notesByRecord.get(record);
 }
 
-const needsAttention = ({ syncState }) => syncState === 'conflict' || syncState === 'refused';
+export const requiresUserAction = ({ syncState }) =>
+  syncState === 'conflict' || syncState === 'refused';
 
 /** Returns the notes to show: those that wait for the user first, then from the newest. */
 export function listNotes(records) {
   return [...records.values()]
     .map(toNote)
-    .filter((note) => !note.isDeleted || needsAttention(note))
+    .filter((note) => !note.isDeleted || requiresUserAction(note))
     .sort(
       (first, second) =>
-        needsAttention(second) - needsAttention(first) || second.createdTime - first.createdTime,
+        requiresUserAction(second) - requiresUserAction(first) ||
+        second.createdTime - first.createdTime,
     );
 }

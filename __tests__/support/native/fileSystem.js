@@ -30,6 +30,11 @@ export class Directory {
     directories.add(this.uri);
   }
 
+  delete() {
+    for (const file of this.list()) file.delete();
+    directories.delete(this.uri);
+  }
+
   list() {
     if (!this.exists) throw new Error(`${this.uri} does not exist`);
     return [...files.keys()]

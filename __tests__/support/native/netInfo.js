@@ -1,14 +1,21 @@
 const listeners = new Set();
 let state = { isConnected: true };
 
-export function setConnected(isConnected) {
+const notifyListeners = () => listeners.forEach((listener) => listener(state));
+
+/** Changes the connection without an event, as iOS does while the app is in the background. */
+export function setConnectedSilently(isConnected) {
   state = { isConnected };
-  for (const listener of listeners) listener(state);
+}
+
+export function setConnected(isConnected) {
+  setConnectedSilently(isConnected);
+  notifyListeners();
 }
 
 export default {
   configure: () => {},
-  fetch: async () => state,
+  refresh: async () => notifyListeners(),
   addEventListener(listener) {
     listeners.add(listener);
     listener(state);
