@@ -97,3 +97,12 @@ test('the question box is disabled offline', async ({ signedInPage: page, contex
 
   await expect(page.getByPlaceholder('Assistant needs a connection')).not.toBeEditable();
 });
+
+test('an answer is saved as a note on its rule', async ({ signedInPage: page }) => {
+  await askFdpQuestion(page);
+
+  await page.getByRole('button', { name: 'Save as note' }).click();
+  await page.getByRole('button', { name: 'Saved in Notes' }).click();
+
+  await expect(page.getByText(/^ORO\.FTL\.205 · page/).first()).toBeVisible();
+});

@@ -35,3 +35,16 @@ test('a wide window keeps the list at a readable width', async ({ page }) => {
 
   expect(width).toBeLessThanOrEqual(READABLE_WIDTH);
 });
+
+test('Search covers a download without a connection, and says so', async ({ page, context }) => {
+  await getButton(page, /^Air Operations/).click();
+  await getButton(page, 'Download Part-ORO').click();
+  await page.getByText('Available offline').waitFor();
+  await context.setOffline(true);
+
+  await page.getByRole('tab', { name: 'Search' }).click();
+  await page.getByRole('searchbox', { name: 'Search the library' }).fill('accountable manager');
+
+  await expect(page.getByText('Searching 1 downloaded document only')).toBeVisible();
+  await expect(getButton(page, /Part-ORO · page/).first()).toBeVisible();
+});

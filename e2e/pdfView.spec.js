@@ -1,20 +1,11 @@
-const { findDocument } = require('../dev/testAccounts');
 const { expect, test } = require('./fixtures');
+const { getButton, getIndicator, openReader } = require('./readerPage');
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
-const getIndicator = (page) => page.getByRole('button', { name: /Go to page$/ });
 const getPdfPage = (page, number) =>
   page.locator(`[data-page-number="${number}"].react-pdf__Page`).last();
-const getTop = async (locator) => (await locator.boundingBox()).y;
 
 async function expectPage(page, number) {
   await expect(getIndicator(page)).toHaveAccessibleName(new RegExp(`^Page ${number} of`));
-}
-
-async function openReader(page, account, query, code = 'Part-145') {
-  const { id } = await findDocument(account, code);
-  await page.goto(`/app/documents/${id}?${query}`);
-  await page.getByRole('document', { name: /^(PDF pages|Document text)$/ }).waitFor();
 }
 
 async function goToPage(page, number) {
@@ -152,57 +143,5 @@ test.describe('the PDF', () => {
     await getButton(page, 'Show as PDF').click();
 
     await expect(getPdfPage(page, 9)).toContainText('Record-keeping');
-  });
-});
-
-test.describe('the text view', () => {
-  const getRow = (page, text) => page.getByTestId('text-row').filter({ hasText: text });
-  const getViewTop = (page) => getTop(page.getByTestId('text-view'));
-
-  test('puts the target of a jump exactly at the top', async ({ signedInPage: page, account }) => {
-    await openReader(page, account, 'viewMode=text');
-
-    await getButton(page, 'Contents').click();
-    await page.getByLabel('Filter by number or title').fill('145.A.55');
-    await page.getByRole('button', { name: /^145.A.55 / }).click();
-
-    await expect(getRow(page, '145.A.50').first()).toBeAttached();
-    expect(await getTop(getRow(page, 'Record-keeping'))).toBeCloseTo(await getViewTop(page), 0);
-  });
-
-  test('scrolls from a jump up to the first rule', async ({ signedInPage: page, account }) => {
-    await openReader(page, account, 'viewMode=text&page=13');
-    await page.getByTestId('text-view').hover();
-
-    await expect(async () => {
-      await page.mouse.wheel(0, -800);
-      await expect(getButton(page, 'Quote 145.A.25')).toBeInViewport({ timeout: 100 });
-    }).toPass({ intervals: [50] });
-
-    await expect(getButton(page, 'Quote 145.A.200')).not.toBeAttached();
-  });
-
-  test('returns from a link to the same offset', async ({ signedInPage: page, account }) => {
-    await openReader(page, account, 'viewMode=text&sectionRef=145.A.30&blockIndex=9');
-    const link = page.getByRole('link', { name: '66.A.20(a)(1)' });
-    const initialTop = await getTop(link);
-
-    await link.click();
-    await expect(getIndicator(page)).toHaveAccessibleName(/, 66.A.20,/);
-    await page.goBack();
-
-    await expect.poll(() => getTop(link)).toBeCloseTo(initialTop, 0);
-  });
-
-  test('steps through matches with Enter', async ({ signedInPage: page, account }) => {
-    await openReader(page, account, 'viewMode=text');
-    await getButton(page, 'Find in this document').click();
-    await page.keyboard.type('accountable manager');
-    await expect(page.getByText(/^1 of \d+$/)).toBeVisible();
-
-    await page.keyboard.press('Enter');
-    await page.keyboard.press('Enter');
-
-    await expect(page.getByText(/^3 of \d+$/)).toBeVisible();
   });
 });
