@@ -6,7 +6,7 @@ const path = require('node:path');
 const { setTimeout: sleep } = require('node:timers/promises');
 
 const ROOT_DIRECTORY = path.join(__dirname, '..');
-const POSTGRES_URL = process.env.TEST_DATABASE_URL ?? 'postgresql://localhost/postgres';
+const POSTGRES_URL = process.env.DATABASE_URL ?? 'postgresql://localhost/readback';
 const STATE_FILE_NAME = 'server.json';
 const LOG_FILE_NAME = 'server.log';
 const POLL_INTERVAL_MS = 200;
@@ -96,7 +96,7 @@ function stopTestServer(directory) {
     '--if-exists',
     '--force',
     '--maintenance-db',
-    POSTGRES_URL,
+    formatDatabaseUrl('postgres'),
     state.databaseName,
   ]);
   fs.rmSync(directory, { recursive: true, maxRetries: 3 });
