@@ -4,7 +4,6 @@ import re
 from collections.abc import Sequence
 
 from readback.retrieval.model import Weights, compute_logit
-from readback.retrieval.questions import ASPECT_PATTERN
 from readback.retrieval.ranking import Ranking
 from readback.retrieval.text import extract_terms
 
@@ -36,9 +35,9 @@ def select_context(text: str, previous_texts: Sequence[str]) -> list[str]:
 
 def is_follow_up(text: str, standalone: Ranking, in_context: Ranking, weights: Weights) -> bool:
     features = compute_follow_up_features(text, standalone, in_context)
-    # A passage on the old subject that ignores the new words answers the previous question again.
-    may_be_new_subject = not features["has_anaphora"] and extract_terms(ASPECT_PATTERN.sub(" ", text))
-    if may_be_new_subject and features["lost_word_coverage"] > MAX_LOST_WORD_COVERAGE:
+    # "What is an ARC?" is as short as a follow-up, but names a subject that the old one does not cover.
+    asks_definition = standalone.candidates.question.asks_definition and not features["has_anaphora"]
+    if asks_definition and features["lost_word_coverage"] > MAX_LOST_WORD_COVERAGE:
         return False
     return compute_logit(weights, features) > 0
 
