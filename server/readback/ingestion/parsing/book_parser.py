@@ -15,7 +15,7 @@ from readback.ingestion.parsing.page_layout import PageLayout
 from readback.ingestion.parsing.pdf_reader import BookInfo, read_book_info, read_pages
 
 MAX_WORKER_COUNT = 4
-BATCH_PAGE_COUNT = 50
+BATCH_PAGE_COUNT = 25
 PARENT_POLL_SECONDS = 1.0
 
 
