@@ -13,7 +13,7 @@ import {
 } from '../components/settings';
 import { useExportNotes, useNoteCount } from '../hooks/useNotes';
 import { useScreenInsets } from '../hooks/useScreenInsets';
-import { INDEPENDENCE_NOTICE } from '../utils/notice';
+import { FULL_NOTICE_STATEMENTS } from '../utils/notice';
 import { formatCount } from '../utils/text';
 import { layout, spacing } from '../utils/theme';
 
@@ -62,9 +62,11 @@ export function SettingsScreen() {
           <AppText variant="bodyStrong" role="heading" aria-level={2}>
             Independence notice
           </AppText>
-          <AppText variant="caption" color="textMuted">
-            {INDEPENDENCE_NOTICE}
-          </AppText>
+          {FULL_NOTICE_STATEMENTS.map(({ text }) => (
+            <AppText key={text} variant="caption" color="textMuted">
+              {text}
+            </AppText>
+          ))}
         </Card>
         <SignOutButton />
         <DeleteAccountButton />

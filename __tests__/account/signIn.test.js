@@ -36,6 +36,17 @@ it('shows the independence notice before sign-in', async () => {
   expect(screen.getByText(INDEPENDENCE_NOTICE)).toBeOnTheScreen();
 });
 
+it('states the status and the source of the books in the notice to accept', async () => {
+  await renderApp();
+
+  await typeInto('Six-digit code', await requestCode(createEmail()));
+
+  expect(
+    await screen.findByText(/not official publications.*lag behind the law/),
+  ).toBeOnTheScreen();
+  expect(screen.getByText(/© European Union and EASA/)).toBeOnTheScreen();
+});
+
 it('refuses an invalid address without a request', async () => {
   await renderApp();
 

@@ -1,26 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useAcceptNotice } from '../../hooks/useSignIn';
-import { INDEPENDENCE_NOTICE } from '../../utils/notice';
+import { FULL_NOTICE_STATEMENTS } from '../../utils/notice';
 import { layout, spacing } from '../../utils/theme';
 import { Button } from '../buttons';
 import { AppText, IconDisc } from '../common';
 import { SignInCard } from './SignInCard';
 import { SignInError } from './SignInError';
 
-const STATEMENTS = [
-  { icon: 'shield-checkmark-outline', text: INDEPENDENCE_NOTICE },
-  {
-    icon: 'book-outline',
-    text: 'Answers quote the Easy Access Rules word for word. Open the page to check that the rule fits your case.',
-  },
-];
-
 export function NoticeStep({ onSignOut }) {
   const acceptNotice = useAcceptNotice();
   return (
     <SignInCard title="Before you start">
-      {STATEMENTS.map(({ icon, text }) => (
+      {FULL_NOTICE_STATEMENTS.map(({ icon, text }) => (
         <View key={icon} style={styles.statement}>
           <IconDisc icon={icon} size={36} />
           <AppText color="textSecondary" style={layout.fill}>
