@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useRef, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 
 import { getContent } from '../services/notes/noteRecord';
 import { useNoteStore } from '../stores/noteStore';
-import { findSectionAtPage, toAnchor } from '../utils/contents';
+import { findSectionAtPage, listSectionsOnPage, toAnchor } from '../utils/contents';
 import { createNoteSchema } from '../utils/noteText';
 import { useContents } from './useContents';
 import { STORAGE_FAILURE_MESSAGE, reportStorageFailure, useNoteActions } from './useNotes';
@@ -13,13 +13,14 @@ import { STORAGE_FAILURE_MESSAGE, reportStorageFailure, useNoteActions } from '.
 /**
  * A draft is `{ id, noteId, base, values, savedAt }`. `noteId` is null for a new note. `base` is
  * the content that an edit started from, or the position at which a new note was started.
+ * `values.pickedSectionId` is null until the user picks one of the page's sections.
  */
 function findLatestDraft(isMatch) {
   const drafts = [...useNoteStore.getState().drafts.values()].filter(isMatch);
   return drafts.sort((first, second) => second.savedAt - first.savedAt)[0];
 }
 
-const toFormValues = ({ text, page }) => ({ text, page: String(page) });
+const toFormValues = ({ text, page }) => ({ text, page: String(page), pickedSectionId: null });
 
 const toSectionFields = (section) => ({
   sectionId: section?.id ?? null,
@@ -44,7 +45,7 @@ async function storeDraft({ source, ...draft }, values) {
 }
 
 /** The form that adds or edits a note of the open document. Every keystroke is stored as a draft. */
-export function useNoteEditor({ document, revision, page, section }) {
+export function useNoteEditor({ document, revision, sections, page, section }) {
   const { addNote, editNote } = useNoteActions();
   const isOfDocument = ({ base }) => base.documentId === document.id;
   // Null until the user types, so that an untouched form follows the Reader's page.
@@ -62,13 +63,29 @@ export function useNoteEditor({ document, revision, page, section }) {
     page,
     text: '',
   };
-  const { data: contents = [] } = useContents(base.revisionId);
+  const isOpenRevision = base.revisionId === revision.id;
+  const { data: otherContents = [] } = useContents(isOpenRevision ? undefined : base.revisionId);
+  const contents = isOpenRevision ? sections : otherContents;
+  const schema = createNoteSchema(isOpenRevision ? pageCount : base.revision.pageCount);
   const form = useForm({
     defaultValues: draft?.values ?? toFormValues(base),
-    resolver: zodResolver(
-      createNoteSchema(base.revisionId === revision.id ? pageCount : base.revision.pageCount),
-    ),
+    resolver: zodResolver(schema),
   });
+
+  const [pageText, pickedSectionId] = useWatch({
+    control: form.control,
+    name: ['page', 'pickedSectionId'],
+  });
+  const typedPage = schema.shape.page.safeParse(pageText).data;
+
+  /** Returns the picked section if it is on `notePage`, otherwise the default for that page. */
+  function resolveSectionFields(notePage) {
+    const picked = listSectionsOnPage(contents, notePage).find(({ id }) => id === pickedSectionId);
+    if (!picked && notePage === base.page && base.sectionId !== null) {
+      return { sectionId: base.sectionId, section: base.section };
+    }
+    return toSectionFields(picked ?? findSectionAtPage(contents, notePage));
+  }
 
   const { setValue } = form;
   useEffect(() => {
@@ -89,9 +106,17 @@ export function useNoteEditor({ document, revision, page, section }) {
     const values = form.getValues();
     const current = draftRef.current ?? { id: randomUUID(), noteId: null, base };
     const isBlank =
-      current.noteId === null && values.text === '' && values.page === String(current.base.page);
+      current.noteId === null &&
+      values.text === '' &&
+      !values.pickedSectionId &&
+      values.page === String(current.base.page);
     replaceDraft(isBlank ? null : current);
     storeDraft(current, values).catch(reportStorageFailure);
+  }
+
+  function pickSection(sectionId) {
+    setValue('pickedSectionId', sectionId);
+    handleChange();
   }
 
   function startEdit(note) {
@@ -115,11 +140,7 @@ export function useNoteEditor({ document, revision, page, section }) {
   async function saveNote(values) {
     if (isSavingRef.current) return;
     isSavingRef.current = true;
-    const keepsSection = values.page === base.page && base.sectionId !== null;
-    const fields = {
-      ...values,
-      ...(keepsSection ? {} : toSectionFields(findSectionAtPage(contents, values.page))),
-    };
+    const fields = { ...values, ...resolveSectionFields(values.page) };
     try {
       if (draft?.noteId) await editNote(draft.noteId, base, fields);
       else await addNote({ ...base, ...fields });
@@ -137,6 +158,9 @@ export function useNoteEditor({ document, revision, page, section }) {
     editedNoteId: draft?.noteId ?? null,
     isResumed: Boolean(draft?.source),
     hasChanges: () => draft !== null && hasTypedText(draft, form.getValues()),
+    pageSections: listSectionsOnPage(contents, typedPage),
+    sectionId: resolveSectionFields(typedPage).sectionId,
+    pickSection,
     handleChange,
     startEdit,
     closeDraft,

@@ -12,6 +12,18 @@ export function findSectionAtPage(contents, page) {
   );
 }
 
+/**
+ * Returns the sections on `page` in reading order. A section without `blocks` has no known last
+ * page, so it counts as continuing up to the start of the next one.
+ */
+export function listSectionsOnPage(sections, page) {
+  const starting = sections.filter((section) => section.page === page);
+  const previous = sections.findLast((section) => section.page < page);
+  const reachesPage =
+    previous?.blocks?.some((block) => block.page + block.pageBreaks.length >= page) ?? true;
+  return previous && (reachesPage || starting.length === 0) ? [previous, ...starting] : starting;
+}
+
 /** @returns {SectionAnchor} */
 export function toAnchor({ sectionKey, sectionRef, sectionTitle, contentHash }) {
   return { key: sectionKey, ref: sectionRef, title: sectionTitle, contentHash };

@@ -22,6 +22,7 @@ import { NoteItem } from './NoteItem';
  * @param {object} props
  * @param {{ id: string, code: string }} props.document
  * @param {import('../../services/schema').RevisionOut} props.revision The open revision.
+ * @param {import('../../services/schema').SectionOut[]} props.sections Those of the open revision.
  * @param {number} props.page
  * @param {import('../../services/schema').SectionSummary} [props.section] The section being read.
  * @param {(location: { documentId, revisionId, page, sectionId }) => void} props.onOpenLocation
@@ -32,11 +33,19 @@ export function DocumentNotes(props) {
   return <LoadedDocumentNotes key={props.document.id} {...props} />;
 }
 
-function LoadedDocumentNotes({ document, revision, page, section, listStyle, onOpenLocation }) {
+function LoadedDocumentNotes({
+  document,
+  revision,
+  sections,
+  page,
+  section,
+  listStyle,
+  onOpenLocation,
+}) {
   const notes = usePageFirstNotes(document.id, revision.id, page);
   const hasSynced = useHasSyncedNotes();
   const { deleteNote } = useNoteActions();
-  const editor = useNoteEditor({ document, revision, page, section });
+  const editor = useNoteEditor({ document, revision, sections, page, section });
   const [noteToDelete, setNoteToDelete] = useState(null);
   const listRef = useRef(null);
 

@@ -10,6 +10,7 @@ import { Button, TextLink } from '../buttons';
 import { AppText } from '../common';
 import { Input } from '../inputs';
 import { ConfirmDialog } from '../modals';
+import { SectionPicker } from './SectionPicker';
 
 const COUNTER_THRESHOLD = MAX_NOTE_LENGTH * 0.9;
 
@@ -74,6 +75,13 @@ export function NoteForm({ editor, revision }) {
           {formatNumber(length)} / {formatNumber(MAX_NOTE_LENGTH)}
         </AppText>
       )}
+      <SectionPicker
+        sections={editor.pageSections}
+        selectedId={editor.sectionId}
+        // The sync compares text and page, so it would drop an edit of the section alone.
+        isReadOnly={editor.editedNoteId !== null}
+        onPick={editor.pickSection}
+      />
       <View style={styles.controls}>
         <Input
           label="Page"

@@ -75,6 +75,7 @@ export function DocumentReader({ document, content, params, onRetry }) {
   const notesProps = {
     document,
     revision,
+    sections: content.sections,
     page: position.page,
     section: position.section ?? undefined,
     onOpenLocation: openLocation,
