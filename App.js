@@ -8,6 +8,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ErrorBoundary, OfflineStrip, ToastHost } from './components/common';
 import { useAppStartup } from './hooks/useAppStartup';
+import { useSessionRevocation } from './hooks/useSessionRevocation';
 import { AppNavigator } from './navigation/AppNavigator';
 import { colors } from './utils/theme';
 
@@ -15,6 +16,7 @@ SplashScreen.preventAutoHideAsync();
 
 export default function App() {
   const isReady = useAppStartup();
+  useSessionRevocation();
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();

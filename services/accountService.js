@@ -10,10 +10,6 @@ export async function verifyCode({ email, code }) {
   return (await httpClient.post('/auth/verify', { email, code })).data;
 }
 
-export async function revokeSession() {
-  await httpClient.post('/auth/sign-out');
-}
-
 export async function fetchProfile() {
   return (await httpClient.get('/me')).data;
 }

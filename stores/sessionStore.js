@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import * as accountService from '../services/accountService';
 import { setCredentials } from '../services/httpClient';
 import { deleteQueryCache } from '../services/queryCache';
+import { queueRevocation } from '../services/sessionRevocation';
 import { clearSession, loadSession, saveSession, saveUser } from '../services/sessionStorage';
 import { deleteExports } from '../services/sharing';
 import { clearAllExchanges } from './answerStore';
@@ -49,9 +50,8 @@ export const useSessionStore = create((set, get) => {
     },
 
     async signOut() {
-      // The device signs out at once, also offline; the server's session then runs to its expiry.
-      accountService.revokeSession().catch(() => {});
-      await endSession();
+      // The device signs out at once, also offline. useSessionRevocation tells the server.
+      await queueRevocation(get().token).finally(endSession);
     },
 
     async deleteAccount() {

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { httpClient } from '../../services/httpClient';
 import {
@@ -9,7 +9,9 @@ import {
   restartApp,
   setAirplaneMode,
   signIn,
+  signOut,
 } from '../support';
+import { secrets } from '../support/native/secureStore';
 
 async function expireSession(account) {
   setAirplaneMode(true);
@@ -81,4 +83,41 @@ it('starts signed out after a reinstall, which keeps the iOS keychain', async ()
   await restartApp();
 
   expect(await screen.findByLabelText('E-mail address')).toBeOnTheScreen();
+});
+
+describe('a sign-out while offline', () => {
+  let account;
+
+  const expectSessionEnded = () =>
+    waitFor(() =>
+      expect(account.api.get('/me')).rejects.toMatchObject({ response: { status: 401 } }),
+    );
+
+  beforeEach(async () => {
+    account = await renderSignedInApp();
+    setAirplaneMode(true);
+    await signOut();
+  });
+
+  it('ends the server’s session on reconnecting', async () => {
+    setAirplaneMode(false);
+
+    await expectSessionEnded();
+  });
+
+  it('ends the server’s session after a restart', async () => {
+    await restartApp();
+
+    setAirplaneMode(false);
+
+    await expectSessionEnded();
+  });
+
+  it('deletes the token of a session that has ended meanwhile', async () => {
+    await account.api.post('/auth/sign-out');
+
+    setAirplaneMode(false);
+
+    await waitFor(() => expect(secrets.size).toBe(0));
+  });
 });
