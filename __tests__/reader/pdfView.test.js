@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { pressButton, typeInto } from '../support';
@@ -57,6 +57,38 @@ it('jumps to the same page a second time', async () => {
   await goToPage('7');
 
   await expectReaderAt('Part-ORO', 7);
+});
+
+describe('after a jump to page 7', () => {
+  async function reportCentrePage(page) {
+    const pdfView = await findPdfView();
+    act(() => pdfView.props.onPageChanged(page));
+  }
+
+  beforeEach(async () => {
+    await openReader();
+    await scrollPdfTo(2);
+    await goToPage('7');
+    await expectReaderAt('Part-ORO', 7);
+  });
+
+  it('stays on it while the next page is at the centre of the view', async () => {
+    await reportCentrePage(8);
+
+    expect(await findPageIndicator()).toHaveAccessibleName(/^Page 7 of/);
+  });
+
+  it('follows the user’s scrolling to the next page', async () => {
+    await scrollPdfTo(8);
+
+    await expectReaderAt('Part-ORO', 8);
+  });
+
+  it('follows scrolling without a touch beyond the next page', async () => {
+    await reportCentrePage(9);
+
+    expect(await findPageIndicator()).toHaveAccessibleName(/^Page 9 of/);
+  });
 });
 
 it('goes to a page by the number that EASA printed on it', async () => {

@@ -1,4 +1,4 @@
-import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { findDocument } from '../../dev/testAccounts';
 import { pressButton, renderSignedInApp, typeInto } from './app';
@@ -30,6 +30,7 @@ export const findPdfPage = async () => (await findPdfView()).page;
 
 export async function scrollPdfTo(page) {
   const pdfView = await findPdfView();
+  fireEvent(screen.getByTestId('pdf-frame'), 'touchStart');
   act(() => pdfView.scrollTo(page));
 }
 
@@ -49,6 +50,12 @@ export async function goToPage(text) {
 /** Waits until `text` is in the first row of the text view, which a jump puts at the top. */
 export async function expectTopRow(text) {
   await waitFor(() => within(screen.getAllByTestId('text-row')[0]).getByText(text));
+}
+
+/** Waits until `text` is in the block that a citation, a link or a match marks. */
+export async function expectMarkedBlock(text) {
+  const isMarked = (row) => within(row).queryByTestId('marked-block');
+  await waitFor(() => within(screen.getAllByTestId('text-row').find(isMarked)).getByText(text));
 }
 
 export async function fetchSection({ api }, revisionId, sectionRef) {

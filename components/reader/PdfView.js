@@ -7,6 +7,8 @@ import { openExternalLink } from './openExternalLink';
 
 const FIT_WIDTH = 0;
 const MAX_ZOOM = 5;
+// Both viewers report the page at their centre, which after a jump to a short page is a neighbour.
+const MAX_CENTRE_PAGE_OFFSET = 1;
 
 const renderNothing = () => null;
 
@@ -34,6 +36,8 @@ const NativePdf = memo(function NativePdf({ ref, uri, getPage, ...handlers }) {
 export function PdfView({ source, target, onPageChange, onError }) {
   const pdfRef = useRef(null);
   const pageRef = useRef(target.page);
+  // Null once the user touches the view: the viewers have no scroll event.
+  const jumpPageRef = useRef(target.page);
   // A jump is lost if it arrives before the file has loaded.
   const loadRef = useRef({ isLoaded: false, pendingPage: null });
   const sizeRef = useRef(null);
@@ -44,6 +48,7 @@ export function PdfView({ source, target, onPageChange, onError }) {
     if (targetRef.current === target) return;
     targetRef.current = target;
     pageRef.current = target.page;
+    jumpPageRef.current = target.page;
     if (loadRef.current.isLoaded) pdfRef.current.setPage(target.page);
     else loadRef.current.pendingPage = target.page;
   }, [target]);
@@ -57,13 +62,21 @@ export function PdfView({ source, target, onPageChange, onError }) {
   }, []);
 
   const handlePageChange = useCallback(
-    (page) => {
+    (centrePage) => {
       if (!loadRef.current.isLoaded) return;
-      pageRef.current = page;
-      onPageChange(page);
+      const jumpPage = jumpPageRef.current;
+      // A screen reader or a trackpad scrolls without a touch, so a farther page always counts.
+      const isAtJump =
+        jumpPage !== null && Math.abs(centrePage - jumpPage) <= MAX_CENTRE_PAGE_OFFSET;
+      pageRef.current = isAtJump ? jumpPage : centrePage;
+      onPageChange(pageRef.current);
     },
     [onPageChange],
   );
+
+  function handleTouchStart() {
+    jumpPageRef.current = null;
+  }
 
   function handleLayout({ nativeEvent: { layout: size } }) {
     const previousSize = sizeRef.current;
@@ -72,15 +85,22 @@ export function PdfView({ source, target, onPageChange, onError }) {
     if (size.width !== previousSize.width) {
       // A new view fits the pages to the new width, and opens at the current page.
       loadRef.current = { isLoaded: false, pendingPage: null };
+      jumpPageRef.current = pageRef.current;
       setLayoutCount((count) => count + 1);
     } else if (Platform.OS === 'ios' && loadRef.current.isLoaded) {
       // On iOS, every new layout returns the view to the page of the last jump.
+      jumpPageRef.current = pageRef.current;
       pdfRef.current.setPage(pageRef.current);
     }
   }
 
   return (
-    <View testID="pdf-frame" style={layout.fill} onLayout={handleLayout}>
+    <View
+      testID="pdf-frame"
+      style={layout.fill}
+      onLayout={handleLayout}
+      onTouchStart={handleTouchStart}
+    >
       <NativePdf
         key={layoutCount}
         ref={pdfRef}
