@@ -2,6 +2,7 @@
 
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
+from functools import cached_property
 
 import numpy as np
 
@@ -55,7 +56,7 @@ class TermQuery:
     def concept_weights(self) -> FloatArray:
         return self.weights[: self.concept_count]
 
-    @property
+    @cached_property
     def unit_weights(self) -> FloatArray:
         """`weights`, scaled so that a product with a unit vector is a cosine."""
         return self.weights / (np.sqrt(self.concept_weights @ self.concept_weights) or 1)

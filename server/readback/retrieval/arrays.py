@@ -14,9 +14,11 @@ FloatArray = NDArray[np.floating[Any]]
 BoolArray = NDArray[np.bool_]
 SparseMatrix = Any
 """A `scipy.sparse.csr_array`. SciPy ships no type information."""
+SPARSE_INDEX_TYPE = np.int32
+"""SciPy keeps the widest index type that it is given, also in every derived matrix."""
 
 
-def compute_offsets(lengths: Sequence[int] | IntArray | BoolArray) -> IntArray:
+def compute_offsets(lengths: Sequence[int] | IntArray) -> IntArray:
     return np.concatenate([[0], np.cumsum(lengths, dtype=np.int64)])
 
 
@@ -28,16 +30,17 @@ def narrow_integers(values: IntArray) -> IntArray:
 def expand_ranges(starts: IntArray, ends: IntArray) -> tuple[IntArray, IntArray]:
     """Return every index of the ranges `starts[i]:ends[i]`, and the `i` that each belongs to."""
     lengths = ends - starts
-    owners = np.repeat(np.arange(len(starts)), lengths)
+    owners = np.arange(len(starts)).repeat(lengths)
     return np.arange(len(owners)) + (ends - lengths.cumsum())[owners], owners
 
 
 def select_largest(scores: FloatArray, count: int) -> IntArray:
     """Return the indexes of the `count` largest positive scores, largest first."""
-    indexes = np.flatnonzero(scores > 0)
+    (indexes,) = (scores > 0).nonzero()
     if len(indexes) > count:
-        indexes = np.sort(indexes[np.argpartition(scores[indexes], -count)[-count:]])
-    return indexes[np.argsort(-scores[indexes], kind="stable")]
+        indexes = indexes[scores[indexes].argpartition(-count)[-count:]]
+        indexes.sort()
+    return indexes[(-scores[indexes]).argsort(kind="stable")]
 
 
 def compute_group_maxima(groups: IntArray, values: FloatArray, group_count: int) -> FloatArray:
@@ -63,8 +66,35 @@ class RaggedArray:
 
     def gather_rows(self, rows: IntArray) -> tuple[IntArray, IntArray]:
         """Return the values of `rows`, and for each value its index in `rows`."""
-        positions, owners = expand_ranges(self.offsets[rows], self.offsets[rows + 1])
+        positions, owners = expand_ranges(self.offsets[rows], self.offsets[1:][rows])
         return self.values[positions], owners
+
+
+@dataclass(frozen=True)
+class TermPostings:
+    """The postings of one query's terms, concatenated in the order of the terms."""
+
+    entry_counts: IntArray
+    """For each term."""
+    items: IntArray
+    weights: FloatArray
+    item_count: int
+
+    def score_items(self, term_weights: FloatArray) -> FloatArray:
+        """Return, for every item, the sum of its weights times `term_weights`."""
+        products = term_weights.repeat(self.entry_counts) * self.weights
+        return np.bincount(self.items, products, self.item_count).astype(np.float64, copy=False)
+
+    def build_submatrix(self, items: IntArray) -> FloatArray:
+        """Return the weights with one row per term and one column for each of `items`, which may repeat."""
+        # Column 0 collects the entries of all other items.
+        columns = np.zeros(self.item_count, np.int32)
+        columns[items] = np.arange(1, len(items) + 1)
+        matrix = np.zeros((len(self.entry_counts), len(items) + 1), np.float32)
+        positions = np.arange(0, matrix.size, len(items) + 1).repeat(self.entry_counts)
+        positions += columns.take(self.items)
+        matrix.ravel()[positions] = self.weights
+        return matrix.take(columns[items], axis=1)
 
 
 @dataclass(frozen=True)
@@ -81,34 +111,27 @@ class Postings:
         """Invert a matrix with one row per item and one column per term."""
         columns = sparse.csc_array(matrix)
         columns.sort_indices()
-        weights = columns.data.astype(np.float32)
+        weights = columns.data.astype(np.float32, copy=False)
         return cls(
-            columns.indptr.astype(np.int64), columns.indices.astype(np.int32), weights, matrix.shape[0]
+            columns.indptr.astype(np.int64),
+            columns.indices.astype(np.int32, copy=False),
+            weights,
+            matrix.shape[0],
         )
 
     def count_items(self, term: int) -> int:
         return int(self.offsets[term + 1] - self.offsets[term])
 
-    def gather_terms(self, terms: IntArray) -> tuple[IntArray, FloatArray, IntArray]:
-        """Return the items and weights of all `terms`, and the number of entries of each term."""
-        starts, ends = self.offsets[terms], self.offsets[terms + 1]
+    def gather_terms(self, terms: IntArray) -> TermPostings:
+        starts, ends = self.offsets[terms], self.offsets[1:][terms]
         ranges = list(map(slice, starts.tolist(), ends.tolist())) or [slice(0)]
-        items = np.concatenate([self.items[entries] for entries in ranges])
-        return items, np.concatenate([self.weights[entries] for entries in ranges]), ends - starts
+        # NumPy would convert narrower indexes to `intp` at each use.
+        items = np.concatenate([self.items[entries] for entries in ranges]).astype(np.intp)
+        weights = np.concatenate([self.weights[entries] for entries in ranges])
+        return TermPostings(ends - starts, items, weights, self.item_count)
 
     def score_items(self, terms: IntArray, term_weights: FloatArray) -> FloatArray:
-        """Return, for every item, the sum of its weights for `terms` times `term_weights`."""
-        items, weights, lengths = self.gather_terms(terms)
-        scores = np.bincount(items, weights * term_weights.repeat(lengths), self.item_count)
-        return scores.astype(np.float64, copy=False)
+        return self.gather_terms(terms).score_items(term_weights)
 
     def build_submatrix(self, terms: IntArray, items: IntArray) -> FloatArray:
-        """Return the weights with one row per term and one column per distinct item."""
-        # Column 0 collects the entries of all other items.
-        columns = np.zeros(self.item_count, np.int32)
-        columns[items] = np.arange(1, len(items) + 1)
-        entry_items, weights, lengths = self.gather_terms(terms)
-        matrix = np.zeros((len(terms), len(items) + 1), np.float32)
-        row_starts = np.arange(0, matrix.size, len(items) + 1)
-        matrix.ravel()[row_starts.repeat(lengths) + columns.take(entry_items)] = weights
-        return matrix[:, 1:]
+        return self.gather_terms(terms).build_submatrix(items)

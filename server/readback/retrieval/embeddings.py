@@ -27,6 +27,7 @@ RULE_TEXT_WEIGHT = 0.6
 QUERY_TEXT_WEIGHT = 0.8
 EPSILON = 1e-6
 QUANTIZATION_SCALE = 127
+PASSAGE_BATCH_SIZE = 2_048
 
 
 @dataclass(frozen=True)
@@ -38,10 +39,10 @@ class Embeddings:
     """Rows of length `QUANTIZATION_SCALE`, one byte for each dimension."""
 
     def embed_query(self, terms: IntArray, weights: FloatArray) -> FloatArray:
-        return _normalize(weights.astype(np.float32) @ self.terms[terms])
+        return _normalize(weights.astype(np.float32) @ self.terms.take(terms, axis=0))
 
     def compare_passages(self, passages: IntArray, embedding: FloatArray) -> FloatArray:
-        return self.passages[passages].astype(np.float32) @ embedding / QUANTIZATION_SCALE
+        return self.passages.take(passages, axis=0).astype(np.float32) @ embedding / QUANTIZATION_SCALE
 
 
 def fit_embeddings(corpus: Corpus, term_weights: FloatArray) -> Embeddings:
@@ -63,11 +64,17 @@ def fit_embeddings(corpus: Corpus, term_weights: FloatArray) -> Embeddings:
     # The batches are too small for a second BLAS thread to pay, and the API needs the other cores.
     with threadpool_limits(1):
         terms = _train_terms(vectorize(query_texts), targets, rules)
-    passages = vectorize(counts.passage_contents) + QUERY_TEXT_WEIGHT * vectorize(counts.passage_queries)
+    passages = np.empty((counts.passage_contents.shape[0], DIMENSION_COUNT), np.int8)
+    # Batches limit the peak memory: as floats, all passages take several times the size of the result.
+    for start in range(0, len(passages), PASSAGE_BATCH_SIZE):
+        batch = slice(start, start + PASSAGE_BATCH_SIZE)
+        contents, linked_queries = counts.passage_contents[batch], counts.passage_queries[batch]
+        texts = vectorize(contents) + QUERY_TEXT_WEIGHT * vectorize(linked_queries)
+        passages[batch] = np.rint(QUANTIZATION_SCALE * _normalize(texts @ terms))
     return Embeddings(
         terms=terms,
         rules=_normalize((rule_texts + QUERY_TEXT_WEIGHT * vectorize(counts.rule_queries)) @ terms),
-        passages=np.rint(QUANTIZATION_SCALE * _normalize(passages @ terms)).astype(np.int8),
+        passages=passages,
     )
 
 

@@ -82,9 +82,9 @@ def find_missing_part(index: Index, question: AnalyzedQuestion, query_scores: Fl
 
 def score_by_queries(index: Index, question: AnalyzedQuestion, matches: Matches) -> FloatArray:
     """Score every rule without its text, which a rule that is not loaded lacks."""
-    part_scales = np.ones(len(index.part_codes))
-    part_scales[question.named_parts] += NAMED_PART_WEIGHT
-    scales = part_scales[index.rules.parts] + FACET_WEIGHT * score_facets(question.facets, index.rules.facets)
+    scales = (1 + NAMED_PART_WEIGHT * question.is_named_part).take(index.rules.parts)
+    if question.facets:
+        scales += FACET_WEIGHT * score_facets(question.facets, index.rules.facets)
     scores: FloatArray = scales * (
         matches.rule_queries
         + matches.rule_embeddings / 2

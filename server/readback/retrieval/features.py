@@ -19,19 +19,22 @@ Features = dict[str, FloatArray | BoolArray]
 def compute_features(
     index: Index, question: AnalyzedQuestion, matches: Matches, passages: IntArray
 ) -> Features:
-    rules = index.passages.rules[passages]
-    traits: Features = dict(zip(TRAIT_NAMES, index.passages.traits[passages].T, strict=True))
+    rules = index.passages.rules[passages].astype(np.intp)
+    documents = index.passages.documents[passages].astype(np.intp)
+    traits: Features = dict(zip(TRAIT_NAMES, index.passages.traits.take(passages, axis=0).T, strict=True))
     headings = _compare_headings(index, question.query, passages)
-    concepts = _compare_concepts(index, question, passages)
+    concepts = _compare_concepts(index, question, matches, passages, rules)
     passage_embeddings = index.embeddings.compare_passages(passages, matches.embedding)
     log_passage_counts = np.log(index.rules.passages.offsets[rules + 1] - index.rules.passages.offsets[rules])
-    is_unqueried = index.rules.query_counts[rules] == 0
+    rule_query_counts = index.rules.query_counts[rules]
+    is_unqueried = rule_query_counts == 0
     return {
         **traits,
         **headings,
         **concepts,
         **_compare_scopes(index, question, passages),
-        "log_rule_query_count": np.log1p(index.rules.query_counts[rules]),
+        "is_named_part": question.is_named_part[documents],
+        "log_rule_query_count": np.log1p(rule_query_counts),
         "log_rule_passage_count": log_passage_counts,
         "log_passage_query_count": np.log1p(index.passages.query_counts[passages]),
         # A rule without expansion queries has to make its case by its text alone.
@@ -44,7 +47,7 @@ def compute_features(
         "rule_queries": matches.rule_queries[rules],
         "rule_best_query": matches.rule_best_queries[rules],
         "rule_votes": matches.rule_votes[rules],
-        "part_votes": np.sqrt(matches.part_votes)[index.passages.documents[passages]],
+        "part_votes": np.sqrt(matches.part_votes)[documents],
         "passage_embedding": passage_embeddings,
         # In a long rule, such as a list of definitions, the passage says more than the rule as a whole.
         "long_rule_passage_embedding": log_passage_counts * passage_embeddings,
@@ -61,36 +64,45 @@ def compute_features(
     }
 
 
-def _compare_concepts(index: Index, question: AnalyzedQuestion, passages: IntArray) -> Features:
+def _compare_concepts(
+    index: Index, question: AnalyzedQuestion, matches: Matches, passages: IntArray, rules: IntArray
+) -> Features:
     """A `match` weighs how strongly each concept occurs; a `coverage` only whether it does."""
     query = question.query
-    rules, rule_columns = np.unique(index.passages.rules[passages], return_inverse=True)
-    contents = _match_concepts(query, index.passages.contents.build_submatrix(query.terms, passages))
-    queries = _match_concepts(query, index.passages.queries.build_submatrix(query.terms, passages))
-    rule_contents = _match_concepts(query, index.rules.contents.build_submatrix(query.terms, rules))
-    rule_queries = _match_concepts(query, index.rules.queries.build_submatrix(query.terms, rules))
+    term_matches = [
+        matches.passage_content_postings.build_submatrix(passages),
+        index.passages.queries.build_submatrix(query.terms, passages),
+        matches.rule_content_postings.build_submatrix(rules),
+        matches.rule_query_postings.build_submatrix(rules),
+    ]
+    concept_matches = _match_concepts(query, np.array(term_matches))
+    contents, queries, _, rule_queries = concept_matches
+    in_contents, in_queries, in_rule_contents, in_rule_queries = _convert_to_presence(concept_matches)
+    in_passage = np.maximum(in_contents, in_queries)
+    in_rule = np.maximum(in_rule_contents, in_rule_queries)
     weights = query.concept_weights
-    own_weights = weights * np.isin(query.terms[: query.concept_count], question.words.terms)
+    own_weights = weights * [
+        term in question.words.terms for term in query.terms[: query.concept_count].tolist()
+    ]
     own_weights /= own_weights.sum() or 1
-    in_passage = _convert_to_presence(np.maximum(contents, queries))
-    in_rule = _convert_to_presence(np.maximum(rule_contents, rule_queries))
     return {
-        "passage_text_coverage": weights @ _convert_to_presence(contents),
+        "passage_text_coverage": weights @ in_contents,
         "passage_query_match": weights @ queries,
         "passage_coverage": weights @ in_passage,
         "own_word_coverage": own_weights @ in_passage,
-        "passage_or_rule_query_match": weights @ np.maximum(contents, rule_queries[:, rule_columns]),
-        "rule_query_coverage": (weights @ _convert_to_presence(rule_queries))[rule_columns],
-        "rule_coverage": (weights @ in_rule)[rule_columns],
-        "rarest_missing_concept": (weights[:, None] * (1 - in_rule)).max(axis=0, initial=0)[rule_columns],
+        "passage_or_rule_query_match": weights @ np.maximum(contents, rule_queries),
+        "rule_query_coverage": weights @ in_rule_queries,
+        "rule_coverage": weights @ in_rule,
+        "rarest_missing_concept": (weights[:, None] * (1 - in_rule)).max(axis=0, initial=0),
     }
 
 
 def _match_concepts(query: TermQuery, term_matches: FloatArray) -> FloatArray:
-    """Reduce one row for each term to one for each concept: its own term's match, or its synonyms'."""
-    synonym_matches = np.minimum(query.synonym_shares @ term_matches, term_matches.max(axis=0, initial=0))
+    """In each field, reduce the term rows to concept rows: the own term's match, or its synonyms'."""
+    best_matches = term_matches.max(axis=1, initial=0, keepdims=True)
+    synonym_matches = np.minimum(query.synonym_shares @ term_matches, best_matches)
     matches: FloatArray = np.maximum(
-        term_matches[: query.concept_count], SYNONYM_MATCH_FACTOR * synonym_matches
+        term_matches[:, : query.concept_count], SYNONYM_MATCH_FACTOR * synonym_matches
     )
     return matches
 
@@ -103,8 +115,7 @@ def _convert_to_presence(matches: FloatArray) -> FloatArray:
 
 def _compare_headings(index: Index, query: TermQuery, passages: IntArray) -> Features:
     """A `coverage` is the share of the heading that the question uses."""
-    sections, section_columns = np.unique(index.passages.sections[passages], return_inverse=True)
-    titles = index.sections.titles.build_submatrix(query.terms, sections)[:, section_columns]
+    titles = index.sections.titles.build_submatrix(query.terms, index.passages.sections[passages])
     headings = index.passages.headings.build_submatrix(query.terms, passages)
     weights = query.unit_weights
     return {
@@ -121,12 +132,9 @@ def _compare_scopes(index: Index, question: AnalyzedQuestion, passages: IntArray
         question.facets, facets
     )
     has_chosen_aircraft = (question.facets | question.user_facets) & DIMENSION_MASKS["aircraft"]
-    is_named_part = np.zeros(len(index.part_codes), bool)
-    is_named_part[question.named_parts] = True
     return {
         **{f"{dimension}_conflict": has_conflict for dimension, has_conflict in conflicts.items()},
         "facet_conflict": np.any(list(conflicts.values()), axis=0),
         "facet_match": facets & question.facets > 0,
         "unasked_aircraft": check_special_aircraft(facets) & (not has_chosen_aircraft),
-        "is_named_part": is_named_part[index.passages.documents[passages]],
     }

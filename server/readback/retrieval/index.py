@@ -74,7 +74,7 @@ class PassageTable:
         return self.text_bytes[start:end].tobytes().decode()
 
     def check_in_force(self, passages: IntArray, today: date) -> BoolArray:
-        first_days, last_days = self.applicability[:, passages]
+        first_days, last_days = self.applicability.take(passages, axis=1)
         is_in_force: BoolArray = (first_days <= today.toordinal()) & (last_days >= today.toordinal())
         return is_in_force
 

@@ -67,12 +67,14 @@ class Lexicon:
 
     def find_synonyms(self, terms: Sequence[int]) -> list[tuple[Phrase, Phrase]]:
         """Return each run of `terms` that has a synonym, paired with each of its synonyms."""
-        phrases = (
-            tuple(terms[start:end])
-            for start in range(len(terms))
-            for end in range(start + 1, min(start + MAX_SYNONYM_WORD_COUNT, len(terms)) + 1)
-        )
-        return [(phrase, equivalent) for phrase in phrases for equivalent in self.synonyms.get(phrase, ())]
+        sequence = tuple(terms)
+        return [
+            (phrase, equivalent)
+            for start in range(len(sequence))
+            for end in range(start + 1, min(start + MAX_SYNONYM_WORD_COUNT, len(sequence)) + 1)
+            if (phrase := sequence[start:end]) in self.synonyms
+            for equivalent in self.synonyms[phrase]
+        ]
 
     def _find_prefix_range(self, prefix: str) -> slice:
         return slice(bisect_left(self.words, prefix), bisect_left(self.words, prefix + "\uffff"))

@@ -5,7 +5,14 @@ from dataclasses import dataclass
 import numpy as np
 
 from readback.retrieval.analysis import TermQuery
-from readback.retrieval.arrays import BoolArray, FloatArray, IntArray, compute_group_maxima, select_largest
+from readback.retrieval.arrays import (
+    BoolArray,
+    FloatArray,
+    IntArray,
+    TermPostings,
+    compute_group_maxima,
+    select_largest,
+)
 from readback.retrieval.facets import score_facets
 from readback.retrieval.index import Index
 from readback.retrieval.questions import AnalyzedQuestion
@@ -37,6 +44,10 @@ class Matches:
     passage_best_queries: FloatArray
     part_votes: FloatArray
     """The share of the similar expansion queries that belongs to each Part."""
+    passage_content_postings: TermPostings
+    rule_content_postings: TermPostings
+    rule_query_postings: TermPostings
+    """The postings behind the scores, which the features read again for the candidates."""
 
 
 def match_query(index: Index, query: TermQuery) -> Matches:
@@ -46,14 +57,17 @@ def match_query(index: Index, query: TermQuery) -> Matches:
     similarities, query_rules = cosines[similar_queries], index.queries.rules[similar_queries]
     votes = similarities**VOTE_EXPONENT
     linked_passages, owners = index.queries.passages.gather_rows(similar_queries)
-    passage_contents = index.passages.contents.score_items(query.terms, query.weights)
+    passage_content_postings = index.passages.contents.gather_terms(query.terms)
+    rule_content_postings = index.rules.contents.gather_terms(query.terms)
+    rule_query_postings = index.rules.queries.gather_terms(query.terms)
+    passage_contents = passage_content_postings.score_items(query.weights)
     top_passages = select_largest(passage_contents, TOP_PASSAGE_COUNT)
     embedding = index.embeddings.embed_query(query.terms, query.weights)
     return Matches(
         embedding=embedding,
-        rule_embeddings=np.einsum("ij,j->i", index.embeddings.rules, embedding),
-        rule_contents=index.rules.contents.score_items(query.terms, query.weights),
-        rule_queries=index.rules.queries.score_items(query.terms, query.weights),
+        rule_embeddings=np.vecdot(index.embeddings.rules, embedding),
+        rule_contents=rule_content_postings.score_items(query.weights),
+        rule_queries=rule_query_postings.score_items(query.weights),
         rule_best_queries=compute_group_maxima(query_rules, similarities, rule_count),
         rule_votes=np.sqrt(np.bincount(query_rules, votes, rule_count)),
         rule_best_passages=compute_group_maxima(
@@ -65,6 +79,9 @@ def match_query(index: Index, query: TermQuery) -> Matches:
         ),
         part_votes=np.bincount(index.rules.parts[query_rules], votes, len(index.part_codes))
         / (votes.sum() or 1),
+        passage_content_postings=passage_content_postings,
+        rule_content_postings=rule_content_postings,
+        rule_query_postings=rule_query_postings,
     )
 
 
@@ -78,7 +95,7 @@ def select_passages(index: Index, question: AnalyzedQuestion, matches: Matches) 
     scores = matches.passage_contents[passages] + matches.passage_best_queries[passages]
     scores += BINDING_TEXT_BONUS * index.passages.is_binding[passages]
     order = np.lexsort((-scores, owners))
-    ranks_in_rule = np.arange(len(order)) - np.searchsorted(owners, owners)
+    ranks_in_rule = np.arange(len(order)) - owners.searchsorted(owners)
     selections = [passages[order[ranks_in_rule < MAX_PASSAGES_PER_RULE]]]
     selections += [_select_named_passages(index, question, rule) for rule in dict.fromkeys(named_rules)]
     return np.concatenate(selections)
@@ -93,7 +110,7 @@ def _score_rules(
     scores += matches.rule_embeddings * (scores > 0)
     scores[question.hinted_rules] += HINT_BONUS
     if question.named_parts:
-        scores[np.isin(index.rules.parts, question.named_parts)] += HINT_BONUS
+        scores[question.is_named_part.take(index.rules.parts)] += HINT_BONUS
     if question.user_facets:
         scores += USER_SCOPE_BONUS * score_facets(question.user_facets, index.rules.facets) * (scores > 0)
     scores[named_rules] = 0

@@ -5,7 +5,10 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
 
+import numpy as np
+
 from readback.retrieval.analysis import UNKNOWN_TERM, TermQuery, Words, build_term_query, read_words
+from readback.retrieval.arrays import BoolArray
 from readback.retrieval.contracts import Question
 from readback.retrieval.facets import (
     convert_scopes_to_facets,
@@ -54,6 +57,8 @@ class AnalyzedQuestion:
     hinted_rules: list[int]
     """The rules of an ambiguous reference, or of a reference in the previous question."""
     named_parts: list[int]
+    is_named_part: BoolArray
+    """`named_parts` as a mask over `Index.part_codes`."""
     facets: int
     user_facets: int
     """The user's scopes, in the dimensions that the question leaves open."""
@@ -92,12 +97,16 @@ def analyze_question(index: Index, question: Question, context: Sequence[str] = 
     part_names = " ".join(name for name in named_parts if not name.isalpha())
     emphases = dict.fromkeys(set(terms).difference(words.terms), INHERITED_EMPHASIS)
     emphases |= dict.fromkeys(read_words(index.lexicon, part_names).terms, PART_NAME_EMPHASIS)
+    part_numbers = [part for parts in named_parts.values() for part in parts]
+    is_named_part = np.zeros(len(index.part_codes), bool)
+    is_named_part[part_numbers] = True
     return AnalyzedQuestion(
         words=words,
         query=build_term_query(index, terms, emphases),
         named_rules=named_rules,
         hinted_rules=[rule for hint in hints for rule in hint.rules],
-        named_parts=[part for parts in named_parts.values() for part in parts],
+        named_parts=part_numbers,
+        is_named_part=is_named_part,
         facets=facets,
         user_facets=merge_facets(facets, convert_scopes_to_facets(question.scopes)) & ~facets,
         is_follow_up=bool(context),

@@ -56,12 +56,11 @@ def rank_candidates(candidates: Candidates, ranker: Weights) -> Ranking:
 
 
 def _compute_priorities(candidates: Candidates, shares: FloatArray) -> FloatArray:
-    by_share = np.argsort(-shares, kind="stable")
-    _, first_positions, rule_numbers = np.unique(
-        candidates.rules[by_share], return_index=True, return_inverse=True
-    )
+    by_share = (-shares).argsort(kind="stable")
+    # In ascending order of share, a rule's best passage is the last one to be stored.
+    best_passages = dict(zip(candidates.rules[by_share[::-1]].tolist(), by_share[::-1].tolist(), strict=True))
     priorities = shares.copy()
-    priorities[by_share[first_positions]] = np.bincount(rule_numbers, shares[by_share])
+    priorities[list(best_passages.values())] = np.bincount(candidates.rules, shares)[list(best_passages)]
     # An answer from an AMC needs the binding text beside it, and the other way round.
     first = priorities.argmax()
     is_counterpart = (candidates.rules == candidates.rules[first]) & (
@@ -74,17 +73,17 @@ def _compute_priorities(candidates: Candidates, shares: FloatArray) -> FloatArra
     return priorities
 
 
-def _select_passages(candidates: Candidates, priorities: FloatArray) -> list[int]:
+def _select_passages(candidates: Candidates, priorities: FloatArray) -> IntArray:
     selected: list[int] = []
     section_counts: Counter[int] = Counter()
-    order = np.argsort(-priorities, kind="stable")
+    order = (-priorities).argsort(kind="stable")
     for position, section in zip(order.tolist(), candidates.sections[order].tolist(), strict=True):
         section_counts[section] += 1
         if section_counts[section] <= MAX_PASSAGES_PER_SECTION:
             selected.append(position)
         if len(selected) == MAX_PASSAGE_COUNT:
             break
-    return selected
+    return np.array(selected)
 
 
 def estimate_probabilities(ranking: Ranking, model: RankingModel) -> Probabilities:

@@ -151,8 +151,8 @@ def _score_relevance(index: Index, query: SearchQuery, passages: IntArray) -> Fl
     if not terms.concept_count:
         return np.zeros(len(passages))
     rules, rule_columns = np.unique(table.rules[passages], return_inverse=True)
-    rule_embeddings = np.einsum(
-        "ij,j->i", index.embeddings.rules[rules], index.embeddings.embed_query(terms.terms, terms.weights)
+    rule_embeddings = np.vecdot(
+        index.embeddings.rules[rules], index.embeddings.embed_query(terms.terms, terms.weights)
     )
     rule_scores = (
         index.rules.queries.score_items(terms.terms, terms.weights)[rules]

@@ -1,8 +1,11 @@
 """Publishes the index and hands it to the API processes."""
 
+import gc
 import shutil
 import threading
 import uuid
+from collections.abc import Iterator
+from contextlib import contextmanager
 from pathlib import Path
 
 from sqlalchemy import func, select
@@ -68,7 +71,8 @@ def rebuild_index(session: Session, storage_directory: Path) -> None:
     _lock_indexes(session)
     index_id = uuid.uuid4()
     data_hash = compute_data_hash()
-    index = build_index(load_current_sections(session), load_expansion_data())
+    with _pause_garbage_collector():
+        index = build_index(load_current_sections(session), load_expansion_data())
     write_index(index, _get_index_directory(storage_directory, index_id))
     session.merge(
         IndexPointer(id=POINTER_ID, index_id=index_id, format_version=FORMAT_VERSION, data_hash=data_hash)
@@ -102,6 +106,16 @@ def prune_indexes(session: Session, storage_directory: Path) -> None:
     for directory in (storage_directory / INDEX_DIRECTORY_NAME).glob("*"):
         if directory.name != current_name:
             shutil.rmtree(directory)
+
+
+@contextmanager
+def _pause_garbage_collector() -> Iterator[None]:
+    """A build allocates millions of acyclic objects, which every full collection would scan in vain."""
+    gc.disable()
+    try:
+        yield
+    finally:
+        gc.enable()
 
 
 def _lock_indexes(session: Session) -> None:

@@ -118,6 +118,8 @@ def convert_to_term(word: str) -> str:
 
 def remove_format_characters(text: str) -> str:
     """Remove the soft hyphens and zero-width spaces that pasted text can hold inside a word."""
+    if text.isprintable():
+        return text
     return "".join(character for character in text if unicodedata.category(character) != "Cf")
 
 

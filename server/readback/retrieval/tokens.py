@@ -9,7 +9,14 @@ from typing import Self
 import numpy as np
 from scipy import sparse
 
-from readback.retrieval.arrays import IntArray, RaggedArray, SparseMatrix, compute_offsets, narrow_integers
+from readback.retrieval.arrays import (
+    SPARSE_INDEX_TYPE,
+    IntArray,
+    RaggedArray,
+    SparseMatrix,
+    compute_offsets,
+    narrow_integers,
+)
 from readback.retrieval.text import STOP_WORDS, WORD_PATTERN, convert_to_term
 
 STOP_TERM_COUNT = len(STOP_WORDS)
@@ -28,9 +35,9 @@ class TokenizedTexts:
 
     def count_terms(self, term_count: int) -> SparseMatrix:
         """Return the content term counts, with one row for each text."""
-        is_content = self.terms.values >= STOP_TERM_COUNT
-        row_offsets = compute_offsets(is_content)[self.terms.offsets]
-        columns = self.terms.values[is_content]
+        (positions,) = (self.terms.values >= STOP_TERM_COUNT).nonzero()
+        row_offsets = positions.searchsorted(self.terms.offsets).astype(SPARSE_INDEX_TYPE)
+        columns = self.terms.values[positions]
         shape = (len(row_offsets) - 1, term_count)
         counts = sparse.csr_array((np.ones(len(columns), np.float32), columns, row_offsets), shape)
         counts.sum_duplicates()
@@ -49,12 +56,8 @@ class Tokenizer:
             self._tokenize_batch(texts[start : start + TEXT_BATCH_SIZE])
             for start in range(0, len(texts) or 1, TEXT_BATCH_SIZE)
         ]
-        token_counts, terms, starts, ends = (
-            np.concatenate(arrays, dtype=np.int32) for arrays in zip(*batches, strict=True)
-        )
-        return TokenizedTexts(
-            RaggedArray(compute_offsets(token_counts), terms), narrow_integers(starts), narrow_integers(ends)
-        )
+        token_counts, terms, starts, ends = map(np.concatenate, zip(*batches, strict=True))
+        return TokenizedTexts(RaggedArray(compute_offsets(token_counts), terms), starts, ends)
 
     def _tokenize_batch(self, texts: Sequence[str]) -> tuple[IntArray, IntArray, IntArray, IntArray]:
         """Return each text's token count, and each token's term, start and end."""
@@ -69,7 +72,7 @@ class Tokenizer:
         text_starts = compute_offsets([len(text) + len(TEXT_SEPARATOR) for text in texts])
         token_counts = np.diff(np.searchsorted(starts, text_starts))
         bases = text_starts[:-1].repeat(token_counts)
-        return token_counts, terms, starts - bases, ends - bases
+        return token_counts, terms, narrow_integers(starts - bases), narrow_integers(ends - bases)
 
 
 @dataclass(frozen=True)
@@ -81,7 +84,7 @@ class PhraseIndex:
     @classmethod
     def from_tokens(cls, tokens: TokenizedTexts, term_count: int) -> Self:
         terms = tokens.terms.values
-        row_starts = np.arange(len(terms) + 1)
+        row_starts = np.arange(len(terms) + 1, dtype=SPARSE_INDEX_TYPE)
         matrix = sparse.csr_array((np.ones(len(terms), bool), terms, row_starts), (len(terms), term_count))
         columns = matrix.tocsc()
         return cls(tokens, RaggedArray(columns.indptr.astype(np.int64), columns.indices.astype(np.int32)))

@@ -3,7 +3,7 @@
 import numpy as np
 from scipy import sparse
 
-from readback.retrieval.arrays import FloatArray, IntArray, SparseMatrix
+from readback.retrieval.arrays import SPARSE_INDEX_TYPE, FloatArray, IntArray, SparseMatrix
 
 BM25_SATURATION = 1.2
 
@@ -55,7 +55,7 @@ def keep_largest(unit_vectors: SparseMatrix, count: int) -> SparseMatrix:
 
 def sum_rows(counts: SparseMatrix, groups: IntArray, group_count: int) -> SparseMatrix:
     """Return one row for each group: row `i` of `counts` is added to group `groups[i]`."""
-    coordinates = (groups, np.arange(len(groups)))
+    coordinates = (groups.astype(SPARSE_INDEX_TYPE), np.arange(len(groups), dtype=SPARSE_INDEX_TYPE))
     return (
         sparse.csr_array((np.ones(len(groups), np.float32), coordinates), (group_count, len(groups))) @ counts
     )

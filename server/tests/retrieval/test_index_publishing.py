@@ -1,3 +1,4 @@
+import gc
 import shutil
 
 import pytest
@@ -105,3 +106,13 @@ def test_index_whose_files_are_lost_is_rebuilt(session, document, provider, tmp_
     shutil.rmtree(tmp_path / service.INDEX_DIRECTORY_NAME)
     ensure_index(session, tmp_path)
     assert search_refs(provider.get_index(session), "rest") == ["ORO.FTL.235"]
+
+
+def test_garbage_collector_is_enabled_after_a_failed_build(session, tmp_path, monkeypatch):
+    def raise_memory_error(sections, data):
+        raise MemoryError
+
+    monkeypatch.setattr(service, "build_index", raise_memory_error)
+    with pytest.raises(MemoryError):
+        rebuild_index(session, tmp_path)
+    assert gc.isenabled()
