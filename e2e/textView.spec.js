@@ -16,6 +16,13 @@ test.describe('the text view', () => {
     expect(await getTop(getRow(page, 'Record-keeping'))).toBeCloseTo(await getViewTop(page), 0);
   });
 
+  test('shows a cited clause below its lead-in', async ({ signedInPage: page, account }) => {
+    await openReader(page, account, 'viewMode=text&sectionRef=145.A.30&blockIndex=2');
+
+    await expect(getRow(page, 'names an accountable manager')).toBeInViewport({ ratio: 0.9 });
+    await expect(page.getByTestId('marked-block')).toBeInViewport({ ratio: 1 });
+  });
+
   test('scrolls from a jump up to the first rule', async ({ signedInPage: page, account }) => {
     await openReader(page, account, 'viewMode=text&page=13');
     await page.getByTestId('text-view').hover();

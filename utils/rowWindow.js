@@ -6,6 +6,7 @@ const HEADING_HEIGHT = 80;
 
 const VIEWPORTS_ABOVE = 1;
 const VIEWPORTS_BELOW = 3;
+const MAX_CONTEXT_VIEWPORT_RATIO = 0.2;
 
 function estimateHeight({ block }, width) {
   if (!block) return HEADING_HEIGHT;
@@ -30,6 +31,22 @@ export function listChunkStarts(rows, viewport) {
     chunkHeight += estimateHeight(row, viewport.width);
   }
   return starts;
+}
+
+/**
+ * Returns the first row to show above the clause at `rowIndex`: the heading of a first clause, or
+ * the preceding rows of its section that fit in the top of the viewport.
+ */
+export function findContextStart(rows, rowIndex, viewport, textScale) {
+  if (rows[rowIndex].block && !rows[rowIndex - 1].block) return rowIndex - 1;
+  let start = rowIndex;
+  let contextHeight = 0;
+  while (rows[start].block) {
+    contextHeight += estimateHeight(rows[start - 1], viewport.width / textScale) * textScale;
+    if (contextHeight > viewport.height * MAX_CONTEXT_VIEWPORT_RATIO) break;
+    start -= 1;
+  }
+  return start;
 }
 
 /** Returns the range of rows to render around `rowIndex`. `end` is undefined at the last chunk. */

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton, typeInto } from '../support';
-import { expectTopRow, findPdfPage, openReader } from '../support/reader';
+import { expectMarkedBlock, findPdfPage, openReader } from '../support/reader';
 
 async function findText(text, params) {
   await openReader({ code: 'Part-145', ...params });
@@ -30,7 +30,7 @@ it('quotes the match above the PDF', async () => {
 it('highlights the match in the text', async () => {
   await findText('paper ledger', { viewMode: 'text' });
 
-  await expectTopRow('paper ledger');
+  await expectMarkedBlock('paper ledger');
 });
 
 it('starts at the position', async () => {
@@ -41,7 +41,7 @@ it('starts at the position', async () => {
   });
 
   await readCounter();
-  await expectTopRow(/to run compliance monitoring/);
+  await expectMarkedBlock(/to run compliance monitoring/);
 });
 
 it('goes to the next match', async () => {
@@ -54,7 +54,7 @@ it('goes to the next match', async () => {
 
   await pressButton('Next match');
 
-  await expectTopRow(/the safety management processes/);
+  await expectMarkedBlock(/the safety management processes/);
 });
 
 it('goes from the first match back to the last', async () => {

@@ -4,6 +4,7 @@ import { Share, StyleSheet } from 'react-native';
 
 import { createAccount, findDocument, pressButton, restartApp } from '../support';
 import {
+  expectMarkedBlock,
   expectReaderAt,
   expectTopRow,
   findPageIndicator,
@@ -95,14 +96,19 @@ describe('the text', () => {
   it('marks the clause of a citation', async () => {
     await openText({ sectionRef: '145.A.30', page: 2, blockIndex: 2 });
 
-    await expectTopRow(SAFETY_POLICY);
-    expect(within(findRow(SAFETY_POLICY)).getByTestId('marked-block')).toBeOnTheScreen();
+    await expectMarkedBlock(SAFETY_POLICY);
+  });
+
+  it('shows the lead-in above a cited clause', async () => {
+    await openText({ sectionRef: '145.A.30', paragraph: '(a)(2)' });
+
+    await expectTopRow(/names an accountable manager/);
   });
 
   it('shows a table by its cells', async () => {
     await openText({ code: 'Part-ORO', sectionRef: 'ORO.FTL.205', blockIndex: 6 });
 
-    await expectTopRow('0600–1329');
+    await expectMarkedBlock('0600–1329');
   });
 
   it('dates text that is not yet in force', async () => {
@@ -148,13 +154,13 @@ describe('links', () => {
   it('opens the paragraph that a link names', async () => {
     await followLinkToPart66();
 
-    await expectTopRow(/category A/i);
+    await expectMarkedBlock(/category A/i);
   });
 
   it('opens the version of a paragraph that is in force', async () => {
     await openText({ sectionRef: '145.A.55', paragraph: '(f)' });
 
-    await expectTopRow(/own procedures set the format/);
+    await expectMarkedBlock(/own procedures set the format/);
   });
 
   it('returns to the same clause with Back', async () => {
@@ -162,7 +168,7 @@ describe('links', () => {
 
     await pressButton('Back');
 
-    await expectTopRow(/^Task-trained staff/);
+    await expectMarkedBlock(/^Task-trained staff/);
   });
 
   it('opens an AMC from the list of its rule', async () => {

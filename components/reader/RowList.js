@@ -2,7 +2,12 @@ import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useWindowLayout } from '../../hooks/useWindowLayout';
-import { findRowAtOffset, getRowWindow, listChunkStarts } from '../../utils/rowWindow';
+import {
+  findContextStart,
+  findRowAtOffset,
+  getRowWindow,
+  listChunkStarts,
+} from '../../utils/rowWindow';
 import { sizes, spacing } from '../../utils/theme';
 import { AppText } from '../common';
 import { AnchoredScrollView } from './AnchoredScrollView';
@@ -12,23 +17,27 @@ const READING_LINE_OFFSET = 24;
 // A phone throttles longer intervals by dropping events, the last of a scroll among them.
 const SCROLL_EVENT_INTERVAL_MS = 16;
 
-/** Shows `target.rowIndex` at its top whenever `target` is a new object. */
-export function RowList({ rows, target, ...windowProps }) {
-  const { width, height } = useWindowLayout();
-  const chunkStarts = useMemo(
-    () => listChunkStarts(rows, { width: Math.min(width, sizes.contentWidth), height }),
-    [rows, width, height],
+/** Shows `target.rowIndex` whenever `target` is a new object: at the top, or if marked below its context. */
+export function RowList({ rows, target, textScale, ...windowProps }) {
+  const { width, height, fontScale } = useWindowLayout();
+  const viewport = useMemo(
+    () => ({ width: Math.min(width, sizes.contentWidth), height }),
+    [width, height],
   );
+  const chunkStarts = useMemo(() => listChunkStarts(rows, viewport), [rows, viewport]);
   const [jump, setJump] = useState({ target, count: 0 });
   if (jump.target !== target) setJump({ target, count: jump.count + 1 });
-  // A section's first clause reads better below its heading.
-  const isBelowHeading =
-    target.isMarked && rows[target.rowIndex].block && !rows[target.rowIndex - 1].block;
+
+  function findInitialIndex() {
+    if (!target.isMarked) return target.rowIndex;
+    return findContextStart(rows, target.rowIndex, viewport, textScale * fontScale);
+  }
 
   return (
     <RowWindow
       key={jump.count}
-      initialIndex={target.rowIndex - (isBelowHeading ? 1 : 0)}
+      getInitialIndex={findInitialIndex}
+      targetIndex={target.rowIndex}
       viewportHeight={height}
       {...{ rows, chunkStarts, ...windowProps }}
     />
@@ -37,10 +46,19 @@ export function RowList({ rows, target, ...windowProps }) {
 
 /**
  * Renders only the rows around the current one. FlashList and FlatList place rows by estimated
- * heights, so their jumps miss by pages below a long table. This starts with the target as its
- * first row, and the scroll view keeps the text still while rows come and go above it.
+ * heights, so their jumps miss by pages below a long table. This starts with the jump's row as
+ * its first one, and the scroll view keeps the text still while rows come and go above it.
  */
-function RowWindow({ rows, chunkStarts, initialIndex, viewportHeight, renderRow, onRowChange }) {
+function RowWindow({
+  rows,
+  chunkStarts,
+  getInitialIndex,
+  targetIndex,
+  viewportHeight,
+  renderRow,
+  onRowChange,
+}) {
+  const [initialIndex] = useState(getInitialIndex);
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
   const [isLaidOut, setIsLaidOut] = useState(false);
   const heightsRef = useRef(new Map());
@@ -58,7 +76,9 @@ function RowWindow({ rows, chunkStarts, initialIndex, viewportHeight, renderRow,
     if (!row) return;
     scrollRef.current = null;
     setCurrentIndex(row.index);
-    onRowChange(row.index);
+    // The context can start on an earlier page, which must not replace the target's.
+    const isContext = initialIndex <= row.index && row.index < targetIndex;
+    onRowChange(isContext ? targetIndex : row.index);
   }
 
   function handleScroll({ nativeEvent: { contentOffset, contentSize } }) {

@@ -82,7 +82,7 @@ export function TextView({
 
   return (
     <View style={layout.fill}>
-      <RowList rows={rows} target={target} renderRow={renderRow} onRowChange={onRowChange} />
+      <RowList {...{ rows, target, textScale, renderRow }} onRowChange={onRowChange} />
       {selection && (
         <ClauseBar
           document={document}
