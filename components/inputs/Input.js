@@ -4,6 +4,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { colors, radii, sizes, spacing, typography } from '../../utils/theme';
 import { AppText, MAX_FONT_SCALE } from '../common/AppText';
 import { Icon } from '../common/Icon';
+import { FieldError } from './FieldError';
 
 // Mobile Safari zooms the page when a field with smaller text takes the focus.
 const INPUT_FONT_SIZE = 16;
@@ -68,11 +69,7 @@ export function Input({
         />
         {trailing}
       </View>
-      {Boolean(error) && (
-        <AppText variant="caption" color="danger" role="alert" aria-live="polite">
-          {error}
-        </AppText>
-      )}
+      {Boolean(error) && <FieldError message={error} />}
       {!error && Boolean(hint) && (
         <AppText variant="caption" color="textMuted">
           {hint}

@@ -1,3 +1,4 @@
+export { FieldError } from './FieldError';
 export { Input } from './Input';
 export { SearchInput } from './SearchInput';
 export { Toggle } from './Toggle';

@@ -4,6 +4,7 @@ import { getErrorMessage } from '../../utils/errors';
 import { colors, radii, sizes, spacing } from '../../utils/theme';
 import { Button } from '../buttons/Button';
 import { AppText } from '../common/AppText';
+import { FieldError } from '../inputs/FieldError';
 import { ModalFrame } from './ModalFrame';
 
 /** `error` is the failure of the confirmed action. */
@@ -31,11 +32,7 @@ export function ConfirmDialog({
             </AppText>
             {Boolean(message) && <AppText color="textSecondary">{message}</AppText>}
             {children}
-            {Boolean(error) && (
-              <AppText variant="caption" color="danger" role="alert">
-                {getErrorMessage(error)}
-              </AppText>
-            )}
+            {Boolean(error) && <FieldError message={getErrorMessage(error)} />}
             <View style={styles.actions}>
               <Button
                 variant="secondary"

@@ -8,7 +8,7 @@ import { countCharacters, formatNumber } from '../../utils/text';
 import { colors, layout, spacing } from '../../utils/theme';
 import { Button, TextLink } from '../buttons';
 import { AppText } from '../common';
-import { Input } from '../inputs';
+import { FieldError, Input } from '../inputs';
 import { ConfirmDialog } from '../modals';
 import { SectionPicker } from './SectionPicker';
 
@@ -100,11 +100,7 @@ export function NoteForm({ editor, revision }) {
           style={styles.submit}
         />
       </View>
-      {page.fieldState.error && (
-        <AppText variant="caption" color="danger" role="alert">
-          {page.fieldState.error.message}
-        </AppText>
-      )}
+      {page.fieldState.error && <FieldError message={page.fieldState.error.message} />}
       <ConfirmDialog
         isDestructive
         isVisible={isDiscarding}
