@@ -42,5 +42,5 @@ def compose_answer(session: Session, question: Question, retrieval: Retrieval) -
         return ComposedAnswer(missing_part=retrieval.missing_part)
     selections = select_quotes(candidates, retrieval, terms, set(question.scopes))
     quotes = build_quotes(selections, retrieval, terms)
-    is_weak = is_weak_match(selections, retrieval)
+    is_weak = is_weak_match(quotes, retrieval)
     return ComposedAnswer(create_citations(session, quotes, question, terms, is_weak_match=is_weak), is_weak)

@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Iterable
-from itertools import groupby
+from itertools import groupby, pairwise
 
 from readback.assistant.composition.outline import Node, Outline, count_words
 
@@ -41,6 +41,12 @@ class Excerpt:
         self.show_nodes([node])
         if node.block.text.endswith(":") and node.children and not node.children[0].block.rows:
             self.show_opening(node.children[0])
+
+    def show_next_alternatives(self) -> None:
+        """Show the selected item after each shown one that ends in "or"."""
+        for node, following in pairwise(self.outline.nodes):
+            if node in self.shown_nodes and following in self.nodes and node.block.text.endswith(" or"):
+                self.show_opening(following)
 
     def close_open_end(self) -> None:
         """Select what follows while the text ends in "and", "or", a colon, a comma or a caption."""

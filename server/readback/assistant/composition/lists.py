@@ -1,5 +1,6 @@
 """The nodes that make a clause grammatically complete: its lead-ins, its items and its enclosing lists."""
 
+import re
 from itertools import accumulate
 
 from readback.assistant.composition.outline import Node, Outline, count_words
@@ -10,6 +11,7 @@ MAX_ANSWER_LIST_WORD_COUNT = 700
 MAX_CONTEXT_LIST_WORD_COUNT = 250
 """Any other list has the items farthest from the clause left out above this length."""
 ITEM_ENDINGS = (";", " and", " or")
+CHOICE_PATTERN = re.compile(r"\b(?:(?:any|one|either) of the following|either:)")
 
 
 def complete_clause(
@@ -48,7 +50,10 @@ def list_other_items(item: Node) -> list[Node]:
 
 
 def is_alternative(node: Node) -> bool:
-    return node.parent is not None and any(item.block.text.endswith(" or") for item in node.parent.children)
+    if node.parent is None:
+        return False
+    has_conjunction = any(item.block.text.endswith(" or") for item in node.parent.children)
+    return has_conjunction or CHOICE_PATTERN.search(node.parent.block.text) is not None
 
 
 def _is_list_item(node: Node, parent: Node) -> bool:

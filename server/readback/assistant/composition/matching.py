@@ -2,13 +2,14 @@
 
 import re
 from collections.abc import Mapping, Sequence
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 
 from readback.assistant.composition.candidates import Candidate
 from readback.assistant.composition.lists import is_alternative
 from readback.assistant.composition.outline import Node, collect_terms, compute_similarity
 from readback.assistant.composition.question_terms import QuestionTerms
 from readback.assistant.composition.scoring import NodeScorer
+from readback.assistant.composition.tables import mentions_table
 from readback.retrieval.contracts import Retrieval
 from readback.retrieval.text import extract_terms
 
@@ -21,6 +22,10 @@ MIN_CLAUSE_PROBABILITY = 0.5
 MIN_PARTIAL_ANSWER_PROBABILITY = 0.8
 """To highlight one alternative or a special case, which would then read as the whole rule."""
 MIN_RIVAL_PROBABILITY = 0.12
+MIN_ADDED_WEIGHT = 0.1
+"""For a block to replace a likelier one. Less is an incidental word, such as "flying" in "pilot flying"."""
+MIN_REPLACEMENT_RATIO = 0.6
+"""Of the two probabilities. From here on, an incidental word is enough."""
 MIN_CASE_SIMILARITY = 0.3
 MAX_FIGURE_ITEM_COUNT = 3
 MAX_FIGURE_ITEM_WORD_COUNT = 25
@@ -32,7 +37,7 @@ SPECIAL_CASE_PATTERN = re.compile(
 @dataclass(frozen=True)
 class Match:
     clause: Node
-    """The smallest paragraph that probably holds the answer. The citation names it."""
+    """The smallest paragraph that probably holds the answer."""
     answer_nodes: Sequence[Node] = ()
     """The nodes to highlight: `clause`, or items of it. Empty when none stands out."""
     probabilities: Mapping[Node, float] = field(default_factory=dict)
@@ -41,13 +46,17 @@ class Match:
     """Items of `clause` that state one subject for different cases, between which the question is silent."""
     is_whole_section: bool = False
     """The question only names the section, and `clause` is its first paragraph."""
+    is_open_alternative: bool = False
+    """`clause` is one of several alternatives, and another may be the answer."""
+
+    @property
+    def cited_node(self) -> Node:
+        return self.clause.lead_ins[-1] if self.is_open_alternative else self.clause
 
     @property
     def rivals(self) -> list[Node]:
         """The nodes that may well be the answer, likeliest first."""
-        return [
-            node for node, probability in self.probabilities.items() if probability >= MIN_RIVAL_PROBABILITY
-        ]
+        return _list_rivals(self.probabilities)
 
 
 def match_reference(candidate: Candidate, retrieval: Retrieval) -> Match | None:
@@ -68,6 +77,23 @@ def match_terms(candidate: Candidate, question: QuestionTerms) -> Match:
     probabilities = scorer.estimate_probabilities()
     if not probabilities:
         return Match((candidate.best_nodes or candidate.outline.nodes)[0])
+    match = _match_clause(scorer, probabilities)
+    return replace(match, answer_nodes=()) if _may_answer_previous_question(scorer, match) else match
+
+
+def _may_answer_previous_question(scorer: NodeScorer, match: Match) -> bool:
+    """Whether, in a follow-up, a rival or a sibling has more of the new terms than an answer node."""
+    if not scorer.question.inherited_terms:
+        return False
+    return any(
+        scorer.weigh_new_terms(other) > scorer.weigh_new_terms(node)
+        for node in match.answer_nodes
+        for other in (*match.rivals, *(node.parent.children if node.parent else ()))
+    )
+
+
+def _match_clause(scorer: NodeScorer, probabilities: Mapping[Node, float]) -> Match:
+    question = scorer.question
     best, best_probability = _select_best_node(scorer, probabilities)
     is_clear = best_probability >= MIN_CLAUSE_PROBABILITY
     for item in (*best.lead_ins, best):
@@ -77,8 +103,11 @@ def match_terms(candidate: Candidate, question: QuestionTerms) -> Match:
                 return Match(item.lead_ins[-1], _find_figure_items(cases, question), probabilities, cases)
     if is_clear:
         is_partial = is_alternative(best) or SPECIAL_CASE_PATTERN.match(best.block.text)
-        is_doubtful = is_partial and best_probability < MIN_PARTIAL_ANSWER_PROBABILITY
-        return Match(best, [] if is_doubtful else [best], probabilities)
+        # Thresholds are not compared, so the question's value may be on either side of one.
+        is_threshold_open = question.has_other_measurement(best.block.text)
+        if is_partial and (is_threshold_open or best_probability < MIN_PARTIAL_ANSWER_PROBABILITY):
+            return Match(best, [], probabilities, is_open_alternative=is_alternative(best))
+        return Match(best, [best], probabilities)
 
     def is_probable(nodes: Sequence[Node]) -> bool:
         return sum(probabilities.get(node, 0) for node in nodes) >= MIN_CLAUSE_PROBABILITY
@@ -94,13 +123,25 @@ def match_terms(candidate: Candidate, question: QuestionTerms) -> Match:
 def _select_best_node(scorer: NodeScorer, probabilities: Mapping[Node, float]) -> tuple[Node, float]:
     """Return the likeliest node, unless another states the general case or matches the question better."""
     best, best_probability = next(iter(probabilities.items()))
+    rivals = _list_rivals(probabilities)
+    if scorer.question.inherited_terms:
+        rival = max(rivals, key=scorer.weigh_new_terms, default=best)
+        if scorer.weigh_new_terms(rival) - scorer.weigh_new_terms(best) >= MIN_ADDED_WEIGHT:
+            return rival, best_probability + probabilities[rival]
     if general_case := _find_general_case(scorer, best):
         return general_case, probabilities.get(general_case, 0)
-    for rival, probability in probabilities.items():
-        is_better = probability >= MIN_RIVAL_PROBABILITY and not scorer.matches_as_well(best, rival)
-        if is_better and scorer.matches_as_well(rival, best):
-            return rival, best_probability + probability
+    for rival in rivals:
+        added_terms = scorer.find_matched_terms(rival) - scorer.find_matched_terms(best)
+        is_incidental = 0 < scorer.question.sum_weights(added_terms) < MIN_ADDED_WEIGHT
+        if is_incidental and probabilities[rival] < MIN_REPLACEMENT_RATIO * best_probability:
+            continue
+        if scorer.matches_as_well(rival, best) and not scorer.matches_as_well(best, rival):
+            return rival, best_probability + probabilities[rival]
     return best, best_probability
+
+
+def _list_rivals(probabilities: Mapping[Node, float]) -> list[Node]:
+    return [node for node, probability in probabilities.items() if probability >= MIN_RIVAL_PROBABILITY]
 
 
 def _find_general_case(scorer: NodeScorer, best: Node) -> Node | None:
@@ -116,7 +157,11 @@ def _find_general_case(scorer: NodeScorer, best: Node) -> Node | None:
         return None
     earlier_nodes = candidate.outline.nodes[: min(best.position, MAX_SCANNED_NODE_COUNT)]
     paragraphs = (
-        node for node in earlier_nodes if node.block.kind == "paragraph" and node not in best.lead_ins
+        node
+        for node in earlier_nodes
+        if node.block.kind == "paragraph"
+        and node not in best.lead_ins
+        and mentions_table(node) >= mentions_table(best)
     )
     return next((node for node in paragraphs if scorer.matches_as_well(node, best, title_terms)), None)
 

@@ -5,12 +5,14 @@ from collections.abc import Iterable, Sequence, Set
 from dataclasses import dataclass, field
 from datetime import date
 from functools import cached_property
+from itertools import pairwise
 
 from readback.library.blocks import Block
 from readback.retrieval.passages import DEFINED_TERM_PATTERN, find_captions, find_lead_ins
 from readback.retrieval.text import extract_terms
 
 MARKER_LABEL_PATTERN = re.compile(r"[A-Za-z0-9]+(?:\.[A-Za-z0-9]+)*")
+ROMAN_LABELS = ("i", "ii", "iii", "iv", "v", "vi", "vii", "viii", "ix", "x")
 
 MarkerPath = tuple[str, ...]
 """Marker labels without their brackets, outermost first: `("b", "2")`."""
@@ -29,6 +31,8 @@ class Node:
     lead_ins: list["Node"]
     """The subheadings and enclosing paragraphs, outermost first."""
     children: list["Node"] = field(default_factory=list)
+    has_inferred_parent: bool = False
+    """The PDF does not indent this item, so its marker path may be incomplete."""
 
     @property
     def parent(self) -> "Node | None":
@@ -77,6 +81,8 @@ class Outline:
         for position, lead_in_positions in enumerate(find_lead_ins(current_blocks, captions)):
             lead_ins = [self.nodes[lead_in_position] for lead_in_position in lead_in_positions]
             node = Node(indexes[position], position, current_blocks[position], position in captions, lead_ins)
+            if parent := self._infer_parent(node):
+                node.lead_ins, node.has_inferred_parent = [*parent.lead_ins, parent], True
             if node.parent:
                 node.parent.children.append(node)
             self.nodes.append(node)
@@ -95,10 +101,32 @@ class Outline:
         """Return the first paragraph whose marker path is `path`, in any letter case."""
         return self._paragraphs_by_path.get(tuple(label.lower() for label in path))
 
+    def _infer_parent(self, node: Node) -> Node | None:
+        """Return the lead-in of an item that continues a sentence but is not indented under it."""
+        if node.parent and node.parent.has_inferred_parent:
+            return node.parent
+        is_continuation = node.block.marker and node.block.text[:1].islower()
+        if not is_continuation or not self.nodes or (node.parent and node.parent.block.kind == "paragraph"):
+            return None
+        previous = self.nodes[-1]
+        if previous.block.text.endswith(":") and previous.block.kind == "paragraph":
+            return None if _is_next_marker(previous, node) else previous
+        open_items = (item for item in (previous, *reversed(previous.lead_ins)) if item.has_inferred_parent)
+        return next((item.parent for item in open_items if _is_next_marker(item, node)), None)
+
     @cached_property
     def _paragraphs_by_path(self) -> dict[MarkerPath, Node]:
         numbered = (node for node in reversed(self.nodes) if node.block.marker and node.marker_path)
         return {tuple(label.lower() for label in node.marker_path): node for node in numbered}
+
+
+def _is_next_marker(previous: Node, node: Node) -> bool:
+    """Whether the marker of `node` directly follows that of `previous`, as "(b)" follows "(a)"."""
+    previous_label, label = (item.block.marker.strip("().") for item in (previous, node))
+    if previous_label.isdecimal() and label.isdecimal():
+        return int(label) == int(previous_label) + 1
+    is_next_letter = len(previous_label) == len(label) == 1 and ord(label) == ord(previous_label) + 1
+    return is_next_letter or (previous_label, label) in pairwise(ROMAN_LABELS)
 
 
 def count_words(nodes: Iterable[Node]) -> int:
@@ -116,6 +144,8 @@ def compute_similarity(first_terms: Set[str], second_terms: Set[str]) -> float:
 
 def format_paragraph(node: Node) -> str:
     """Return the marker path as EASA cites it: "(b)(1)", "2(a)" in an article, or "3.1"."""
+    if node.has_inferred_parent:
+        return ""
     outermost_marker = next((item.block.marker for item in (*node.lead_ins, node) if item.block.marker), "")
     paragraph = ""
     for label in node.marker_path:

@@ -62,7 +62,7 @@ def _create_citation(
     return Citation(
         position=position,
         section=section,
-        paragraph="" if quote.match.is_whole_section else format_paragraph(clause),
+        paragraph="" if quote.match.is_whole_section else format_paragraph(quote.match.cited_node),
         page=page,
         book_page=section.revision.book_pages[page - 1],
         block_index=answer_block.index,

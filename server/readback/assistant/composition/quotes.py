@@ -17,7 +17,7 @@ from readback.assistant.composition.qualifiers import Qualifiers, find_qualifier
 from readback.assistant.composition.question_terms import QuestionTerms
 from readback.assistant.composition.selection import Selection
 from readback.assistant.composition.tables import find_annotated_table, find_referred_tables, list_table_parts
-from readback.assistant.composition.visibility import show_answer
+from readback.assistant.composition.visibility import show_answer, show_rivals
 from readback.retrieval.contracts import Retrieval
 
 MAX_FIRST_SHOWN_WORD_COUNT = 150
@@ -58,7 +58,10 @@ def build_quotes(
         _add_if_room(quotes, quotes[0], quotes[0].candidate.outline.nodes)
     for quote in quotes:
         show_answer(quote.excerpt, quote.match, quote.qualifiers)
+    show_rivals(quotes[0].excerpt, quotes[0].match)
+    for quote in quotes:
         quote.excerpt.close_open_end()
+        quote.excerpt.show_next_alternatives()
     return quotes
 
 

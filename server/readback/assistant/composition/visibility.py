@@ -11,6 +11,9 @@ MIN_SHOWN_CASE_COUNT = 2
 MAX_SHOWN_EXCEPTION_COUNT = 2
 MAX_ALTERNATIVES_WORD_COUNT = 80
 MAX_SHOWN_TABLE_WORD_COUNT = 400
+MAX_SHOWN_RIVAL_COUNT = 3
+MIN_CLOSE_RIVAL_PROBABILITY = 0.3
+MAX_LIST_REMAINDER_WORD_COUNT = 80
 
 
 def show_answer(excerpt: Excerpt, match: Match, qualifiers: Qualifiers) -> None:
@@ -39,7 +42,18 @@ def show_answer(excerpt: Excerpt, match: Match, qualifiers: Qualifiers) -> None:
         _show_items(excerpt, exception)
     for variation in qualifiers.variations:
         excerpt.show_if_room(variation.list_subtree())
+    _show_list_remainder(excerpt, clause)
     _show_tables(excerpt, clause)
+
+
+def show_rivals(excerpt: Excerpt, match: Match) -> None:
+    """Show the likeliest paragraphs whatever the word limit. Beside an answer node, only close ones."""
+    for rival in match.rivals[:MAX_SHOWN_RIVAL_COUNT]:
+        is_close = match.probabilities[rival] >= MIN_CLOSE_RIVAL_PROBABILITY and not _is_delaying(
+            rival, match
+        )
+        if (is_close or not match.answer_nodes) and not rival.block.rows:
+            excerpt.show_opening(rival)
 
 
 def _is_delaying(rival: Node, match: Match) -> bool:
@@ -66,6 +80,14 @@ def _show_alternatives(excerpt: Excerpt, clause: Node) -> None:
         alternatives = [node for other in list_other_items(item) for node in other.list_subtree()]
         if is_alternative(item) and count_words(alternatives) <= MAX_ALTERNATIVES_WORD_COUNT:
             excerpt.show_nodes(alternatives)
+
+
+def _show_list_remainder(excerpt: Excerpt, clause: Node) -> None:
+    """A list that lacks only a few items reads as complete, so the clause's own list is shown to its end."""
+    parent = clause.lead_ins[-1] if list_enclosing_items(clause) and not clause.children else clause
+    remainder = excerpt.nodes.intersection(parent.list_subtree()) - excerpt.shown_nodes
+    if count_words(remainder) <= MAX_LIST_REMAINDER_WORD_COUNT:
+        excerpt.show_nodes(remainder)
 
 
 def _show_items(excerpt: Excerpt, parent: Node) -> None:

@@ -137,3 +137,33 @@ def test_two_close_definitions_are_quoted_without_the_others(quote):
     """
 
     assert [block.index for block in quote("cruise", content, 2, 5).blocks] == [0, 2, 3, 4]
+
+
+def test_short_remainder_of_a_list_is_shown(quote):
+    assert list_collapsed_indexes(quote("manual", build_list(11))) == []
+
+
+def test_shown_text_does_not_stop_at_or(quote):
+    long_text = ", ".join([LONG_CONDITION] * 8)
+    content = f"""
+        (a) An authorisation is issued:
+          (1) to an employee, {long_text}; or
+          (2) to another person, {long_text}.
+    """
+
+    assert list_shown_markers(quote("authorisation", content)) == ["(a)", "(1)", "(2)"]
+
+
+UNINDENTED_RULE = """
+    (A) The fuel is enough to fly to an alternate:
+    (a) at low level; or
+    (b) at the ceiling, with oxygen.
+"""
+
+
+def test_unindented_item_is_shown_with_its_lead_in(quote):
+    assert list_shown_markers(quote("oxygen", UNINDENTED_RULE, 2)) == ["(A)", "(a)", "(b)"]
+
+
+def test_unindented_item_is_cited_without_a_paragraph(quote):
+    assert quote("oxygen", UNINDENTED_RULE, 2).paragraph == ""

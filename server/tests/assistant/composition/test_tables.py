@@ -97,3 +97,15 @@ def test_key_to_the_cells_is_shown_with_its_table(quote):
     blocks = [build_table([["Hours", "State"], ["48", "B"]]), *parse_blocks("‘B’ means acclimatised.")]
 
     assert list_shown_indexes(quote("state", blocks)) == [0, 1]
+
+
+def test_general_case_does_not_replace_a_paragraph_that_names_a_table(add_section, compose):
+    section = add_section("""
+        (a) Standard masses are an alternative to weighing.
+        (b) The standard masses are those in Table 1.
+        (c) Standard masses are reviewed.
+        (d) Standard masses are published.
+    """)
+    passages = [build_passage(section, index, share=0.3) for index in (1, 2, 3)]
+
+    assert compose("standard masses", *passages).citations[0].paragraph == "(b)"
