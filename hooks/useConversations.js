@@ -3,7 +3,7 @@ import { useCallback, useMemo } from 'react';
 
 import * as conversationService from '../services/conversationService';
 import { askQuestion, clearExchanges, useAnswerStore } from '../stores/answerStore';
-import { isAnswering, mergeExchanges } from '../utils/exchanges';
+import { appendExchange, isAnswering, isStoredOnServer, mergeExchanges } from '../utils/exchanges';
 import { createPagedQuery } from './queryConfig';
 import { QUOTA_KEY } from './useAccount';
 
@@ -40,14 +40,18 @@ export function useAskQuestion() {
   const queryClient = useQueryClient();
   return useCallback(
     async (request) => {
-      await askQuestion(request);
+      const exchange = await askQuestion(request);
+      const conversationKey = getConversationKey(request.conversationId);
+      // Cached at once, so that the answer opens offline even if the connection ends right after it.
+      if (exchange && isStoredOnServer(exchange)) {
+        queryClient.setQueryData(
+          conversationKey,
+          (cached) => cached && { ...cached, messages: appendExchange(cached.messages, exchange) },
+        );
+      }
+      queryClient.invalidateQueries({ queryKey: conversationKey });
       queryClient.invalidateQueries({ queryKey: LIST_KEY });
       queryClient.invalidateQueries({ queryKey: QUOTA_KEY });
-      // Fetched even if the user has left the screen, so that the answer opens offline.
-      queryClient.invalidateQueries({
-        queryKey: getConversationKey(request.conversationId),
-        refetchType: 'all',
-      });
     },
     [queryClient],
   );

@@ -58,7 +58,7 @@ function describeFailure(error) {
   return { status: 'interrupted', error };
 }
 
-/** Asks a question, or with an earlier `requestId` replays it. Resolves when it has an outcome. */
+/** Asks a question, or with an earlier `requestId` replays it. Resolves to the exchange. */
 export async function askQuestion({ conversationId, question, requestId = randomUUID() }) {
   const request = { conversationId, question, requestId };
   // An unanswered exchange is the last one, and the new request replaces it.
@@ -68,6 +68,8 @@ export async function askQuestion({ conversationId, question, requestId = random
   ]);
   const outcome = await receiveAnswer(request).catch(describeFailure);
   updateExchange(request, () => outcome);
+  const exchanges = useAnswerStore.getState().exchangesByConversation[conversationId];
+  return exchanges.find((exchange) => exchange.requestId === requestId);
 }
 
 export function clearExchanges(conversationId) {

@@ -29,6 +29,18 @@ function pairMessages(messages) {
     .map((answer) => ({ ...answer, question: questions.get(answer.requestId) }));
 }
 
+export const isStoredOnServer = ({ status }) => ['done', 'no_source', 'failed'].includes(status);
+
+/** Returns `messages` with the question and the answer of `exchange` at the end. */
+export function appendExchange(messages, { question, ...answer }) {
+  const { requestId } = answer;
+  return [
+    ...messages.filter((message) => message.requestId !== requestId),
+    { requestId, role: 'user', status: 'done', text: question },
+    { ...answer, role: 'assistant' },
+  ];
+}
+
 /**
  * Merges the server's messages with the exchanges that this device has streamed. A finished stored
  * answer wins, since only it knows whether its revision has been superseded.

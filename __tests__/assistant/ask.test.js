@@ -182,7 +182,8 @@ describe('conversation list', () => {
     expect(await screen.findByText('Pizza?')).toBeOnTheScreen();
   });
 
-  it('opens an earlier answer offline after a restart', async () => {
+  it('opens an answer offline after a restart, though it was only streamed', async () => {
+    network.dropResponses(/^GET \/conversations\/./);
     await renderSignedInApp();
     await askQuestion(FDP_QUESTION);
     await waitForAnswer();
